@@ -1,0 +1,48 @@
+//! Database migrations of piyola-server. A released migration never changes: add the next one.
+
+pub use sea_orm_migration::MigratorTrait;
+use sea_orm_migration::prelude::*;
+
+pub struct Migrator;
+
+impl MigratorTrait for Migrator {
+    fn migrations() -> Vec<Box<dyn MigrationTrait>> {
+        vec![
+            Box::new(SqlMigration {
+                name: "0001_create_schema",
+                sql: include_str!("../sql/0001_create_schema.sql"),
+            }),
+            Box::new(SqlMigration {
+                name: "0002_insert_reference_data",
+                sql: include_str!("../sql/0002_insert_reference_data.sql"),
+            }),
+        ]
+    }
+}
+
+/// An SQL script that runs in one transaction.
+struct SqlMigration {
+    name: &'static str,
+    sql: &'static str,
+}
+
+impl MigrationName for SqlMigration {
+    fn name(&self) -> &str {
+        self.name
+    }
+}
+
+#[async_trait::async_trait]
+impl MigrationTrait for SqlMigration {
+    async fn up(&self, manager: &SchemaManager) -> Result<(), DbErr> {
+        manager
+            .get_connection()
+            .execute_unprepared(self.sql)
+            .await?;
+        Ok(())
+    }
+
+    fn use_transaction(&self) -> Option<bool> {
+        Some(true)
+    }
+}

@@ -1,0 +1,39 @@
+//! The command line.
+
+mod create_user;
+mod serve;
+
+use clap::Parser;
+
+use crate::entities::user::Role;
+use crate::router::build_openapi;
+
+/// HTTP API of Piyola. Settings come from environment variables.
+#[derive(Parser)]
+#[command(version)]
+pub enum Command {
+    /// Applies migrations, then listens on BIND_ADDRESS
+    Serve,
+    /// Applies migrations and creates an account; reads the password from standard input
+    CreateUser {
+        #[arg(long)]
+        email: String,
+        #[arg(long)]
+        role: Role,
+    },
+    /// Prints the OpenAPI document
+    PrintOpenapi,
+}
+
+impl Command {
+    pub async fn run(self) -> anyhow::Result<()> {
+        match self {
+            Self::Serve => serve::run_server().await,
+            Self::CreateUser { email, role } => create_user::create_user(&email, role).await,
+            Self::PrintOpenapi => {
+                println!("{}", build_openapi().to_pretty_json()?);
+                Ok(())
+            }
+        }
+    }
+}

@@ -1,0 +1,88 @@
+//! List responses, and keyset pagination with opaque cursors.
+
+use base64::Engine;
+use base64::prelude::BASE64_URL_SAFE_NO_PAD;
+use garde::Validate;
+use serde::de::DeserializeOwned;
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+
+use crate::error::{ApiError, ApiResult};
+use crate::limits::PAGE_MAX_SIZE;
+use crate::validation::{Violation, check_range};
+
+const DEFAULT_PAGE_SIZE: u32 = 50;
+
+#[derive(Serialize, ToSchema)]
+pub struct List<T> {
+    pub items: Vec<T>,
+}
+
+impl<T> List<T> {
+    pub fn from_rows(rows: Vec<impl Into<T>>) -> Self {
+        Self {
+            items: rows.into_iter().map(Into::into).collect(),
+        }
+    }
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Page<T> {
+    pub items: Vec<T>,
+    /// `null` on the last page.
+    #[schema(required)]
+    pub next_cursor: Option<String>,
+}
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct PageQuery {
+    /// The page size: 50 by default, 200 at most.
+    #[garde(inner(custom(check_range(1, PAGE_MAX_SIZE))))]
+    limit: Option<u32>,
+    /// The cursor of the previous response.
+    #[garde(skip)]
+    cursor: Option<String>,
+}
+
+impl PageQuery {
+    pub fn get_page_size(&self) -> usize {
+        self.limit.unwrap_or(DEFAULT_PAGE_SIZE) as usize
+    }
+
+    /// One more than the page size: the extra row shows that another page follows.
+    pub fn get_row_limit(&self) -> u64 {
+        self.get_page_size() as u64 + 1
+    }
+
+    /// Returns the sort key of the previous page's last row.
+    pub fn decode_cursor<Key: DeserializeOwned>(&self) -> ApiResult<Option<Key>> {
+        let Some(cursor) = &self.cursor else {
+            return Ok(None);
+        };
+        let json = BASE64_URL_SAFE_NO_PAD.decode(cursor).unwrap_or_default();
+        serde_json::from_slice(&json)
+            .map(Some)
+            .map_err(|_| ApiError::for_field("cursor", Violation::Invalid))
+    }
+
+    /// Builds the page from `rows`, which were fetched with `get_row_limit`.
+    pub fn build_page<Row: Into<T>, T, Key: Serialize>(
+        &self,
+        mut rows: Vec<Row>,
+        get_sort_key: impl Fn(&Row) -> Key,
+    ) -> Page<T> {
+        let has_more = rows.len() > self.get_page_size();
+        rows.truncate(self.get_page_size());
+        let last_row = rows.last().filter(|_| has_more);
+        Page {
+            next_cursor: last_row.map(|row| encode_cursor(&get_sort_key(row))),
+            items: List::from_rows(rows).items,
+        }
+    }
+}
+
+pub fn encode_cursor(sort_key: &impl Serialize) -> String {
+    BASE64_URL_SAFE_NO_PAD.encode(serde_json::json!(sort_key).to_string())
+}
