@@ -6,9 +6,11 @@ use std::net::{IpAddr, SocketAddr};
 use std::num::NonZeroU32;
 use std::path::PathBuf;
 use std::str::FromStr;
+use std::time::Duration;
 
 use anyhow::{Context, Result, anyhow, ensure};
 use lettre::message::Mailbox;
+use serde::Serialize;
 use url::Url;
 
 pub type Variables = HashMap<String, String>;
@@ -22,8 +24,14 @@ pub struct Config {
     pub rate_limit_per_minute: NonZeroU32,
     pub cors_allowed_origins: Vec<Origin>,
     pub trusted_proxies: Vec<IpAddr>,
+    pub max_event_connections: NonZeroU32,
+    pub android_package_name: String,
+    pub android_cert_fingerprints: Vec<CertificateFingerprint>,
+    pub ios_app_id: Option<String>,
     /// Has no variable. Tests lower it.
     pub bcrypt_cost: u32,
+    /// How long a WebSocket client may send nothing. Has no variable. Tests lower it.
+    pub event_idle_timeout: Duration,
 }
 
 impl Config {
@@ -37,7 +45,16 @@ impl Config {
             rate_limit_per_minute: read_with_default(variables, "RATE_LIMIT_PER_MINUTE", "60")?,
             cors_allowed_origins: read_list(variables, "CORS_ALLOWED_ORIGINS")?,
             trusted_proxies: read_list(variables, "TRUSTED_PROXIES")?,
+            max_event_connections: read_with_default(variables, "MAX_EVENT_CONNECTIONS", "5000")?,
+            android_package_name: read_with_default(
+                variables,
+                "ANDROID_PACKAGE_NAME",
+                "uz.piyola.app",
+            )?,
+            android_cert_fingerprints: read_list(variables, "ANDROID_CERT_FINGERPRINTS")?,
+            ios_app_id: find_value(variables, "IOS_APP_ID").map(str::to_owned),
             bcrypt_cost: bcrypt::DEFAULT_COST,
+            event_idle_timeout: Duration::from_secs(90),
         })
     }
 }
@@ -59,6 +76,24 @@ impl FromStr for Origin {
             "expected an origin such as https://example.com, got {text}"
         );
         Ok(Self(url.origin().ascii_serialization()))
+    }
+}
+
+/// A SHA-256 fingerprint as Android expects it: upper-case hexadecimal bytes joined by colons.
+#[derive(Serialize)]
+pub struct CertificateFingerprint(pub String);
+
+impl FromStr for CertificateFingerprint {
+    type Err = anyhow::Error;
+
+    fn from_str(text: &str) -> Result<Self> {
+        let is_hex_byte =
+            |part: &str| part.len() == 2 && part.bytes().all(|digit| digit.is_ascii_hexdigit());
+        ensure!(
+            text.split(':').count() == 32 && text.split(':').all(is_hex_byte),
+            "expected 32 hexadecimal bytes joined by colons, got {text}"
+        );
+        Ok(Self(text.to_ascii_uppercase()))
     }
 }
 

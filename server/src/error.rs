@@ -1,8 +1,12 @@
 //! The error type of every handler, sent as an RFC 9457 problem document.
 
+use std::time::Duration;
+
 use axum::Json;
 use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
+use axum_extra::TypedHeader;
+use axum_extra::headers::RetryAfter;
 use sea_orm::DbErr;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -10,6 +14,7 @@ use utoipa::ToSchema;
 use crate::validation::{FieldError, Violation};
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
+const BUSY_RETRY_AFTER_SECONDS: u64 = 5;
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -33,6 +38,10 @@ pub enum ApiError {
     UnsupportedMediaType,
     #[error("{}", .0.iter().map(FieldError::to_string).collect::<Vec<_>>().join("; "))]
     Validation(Vec<FieldError>),
+    #[error("rate limit exceeded; retry after {retry_after_seconds} s")]
+    RateLimited { retry_after_seconds: u64 },
+    #[error("the server is at capacity; retry later")]
+    ServerBusy,
     /// The source is logged and never sent.
     #[error("internal error")]
     Internal(#[from] anyhow::Error),
@@ -42,6 +51,17 @@ impl ApiError {
     /// A 422 for one field.
     pub fn for_field(field: impl Into<String>, violation: Violation) -> Self {
         Self::Validation(vec![FieldError::new(field, violation)])
+    }
+
+    fn get_retry_after(&self) -> Option<RetryAfter> {
+        let seconds = match self {
+            Self::RateLimited {
+                retry_after_seconds,
+            } => *retry_after_seconds,
+            Self::ServerBusy => BUSY_RETRY_AFTER_SECONDS,
+            _ => return None,
+        };
+        Some(RetryAfter::delay(Duration::from_secs(seconds)))
     }
 
     fn get_status_and_code(&self) -> (StatusCode, &'static str) {
@@ -57,6 +77,8 @@ impl ApiError {
                 (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_media_type")
             }
             Self::Validation(_) => (StatusCode::UNPROCESSABLE_ENTITY, "validation_failed"),
+            Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, "rate_limited"),
+            Self::ServerBusy => (StatusCode::SERVICE_UNAVAILABLE, "server_busy"),
             Self::Internal(_) => (StatusCode::INTERNAL_SERVER_ERROR, "internal_error"),
         }
     }
@@ -88,6 +110,7 @@ impl IntoResponse for ApiError {
             tracing::error!("request failed: {source:#}");
         }
         let (status, code) = self.get_status_and_code();
+        let retry_after = self.get_retry_after().map(TypedHeader);
         let problem = Problem {
             problem_type: "about:blank",
             title: status.canonical_reason().unwrap_or_default(),
@@ -101,6 +124,7 @@ impl IntoResponse for ApiError {
         };
         (
             status,
+            retry_after,
             [(header::CONTENT_TYPE, PROBLEM_CONTENT_TYPE)],
             Json(problem),
         )

@@ -14,7 +14,7 @@ use uuid::Uuid;
 use crate::error::{ApiError, ApiResult};
 use crate::validation::{Violation, validate_input};
 
-const JSON_MAX_BYTES: usize = 256 * 1024;
+pub const JSON_MAX_BYTES: usize = 256 * 1024;
 
 /// A JSON body that passed its garde rules.
 pub struct ValidJson<T>(pub T);

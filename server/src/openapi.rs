@@ -48,7 +48,9 @@ pub fn complete_document(routes: OpenApi) -> OpenApi {
         ];
         for operation in operations.into_iter().flatten() {
             let responses = &mut operation.responses.responses;
-            responses.insert("4XX".to_owned(), Ref::from_response_name("Problem").into());
+            for status in ["4XX", "503"] {
+                responses.insert(status.to_owned(), Ref::from_response_name("Problem").into());
+            }
         }
     }
     document

@@ -2,6 +2,8 @@
 
 use axum::Router;
 use axum::http::header;
+use axum::middleware::{from_fn, from_fn_with_state};
+use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
 use tower_http::cors::{AllowOrigin, Any, CorsLayer};
 use utoipa::openapi::OpenApi;
@@ -9,6 +11,9 @@ use utoipa_axum::router::OpenApiRouter;
 
 use crate::config::Config;
 use crate::error::ApiError;
+use crate::middleware::{
+    UploadBudget, convert_panic, limit_anonymous_writes, limit_upload_memory, log_request,
+};
 use crate::openapi::complete_document;
 use crate::state::SharedState;
 
@@ -16,7 +21,9 @@ pub type ApiRouter = OpenApiRouter<SharedState>;
 
 fn build_api_routes() -> ApiRouter {
     ApiRouter::new()
+        .merge(crate::app_links::build_routes())
         .merge(crate::auth::build_routes())
+        .merge(crate::events::build_routes())
         .merge(crate::health::build_routes())
         .merge(crate::reference::build_routes())
 }
@@ -30,6 +37,13 @@ pub fn build_router(state: SharedState) -> Router {
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(CompressionLayer::new())
+        .layer(from_fn_with_state(
+            UploadBudget::default(),
+            limit_upload_memory,
+        ))
+        .layer(from_fn_with_state(state.clone(), limit_anonymous_writes))
+        .layer(CatchPanicLayer::custom(convert_panic))
+        .layer(from_fn(log_request))
         .layer(build_cors_layer(&state.config))
         .with_state(state)
 }
@@ -47,5 +61,5 @@ fn build_cors_layer(config: &Config) -> CorsLayer {
             header::CONTENT_TYPE,
             header::IF_NONE_MATCH,
         ])
-        .expose_headers([header::ETAG])
+        .expose_headers([header::ETAG, header::RETRY_AFTER])
 }

@@ -6,6 +6,9 @@ use crate::auth::password::PasswordHasher;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
+use crate::events::EventHub;
+use crate::mail::{MailQueue, MailTransport};
+use crate::rate_limits::RateLimits;
 
 pub type SharedState = Arc<AppState>;
 
@@ -13,15 +16,25 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub config: Config,
     pub database: Database,
+    pub events: EventHub,
+    pub mail_queue: MailQueue,
     pub password_hasher: PasswordHasher,
+    pub rate_limits: RateLimits,
 }
 
 impl AppState {
-    pub async fn new(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Arc<Self>> {
+    pub async fn new(
+        config: Config,
+        clock: Arc<dyn Clock>,
+        mail_transport: Arc<dyn MailTransport>,
+    ) -> anyhow::Result<Arc<Self>> {
         Ok(Arc::new(Self {
-            clock,
             database: Database::open(&config.data_directory).await?,
+            events: EventHub::new(&config),
+            mail_queue: MailQueue::new(mail_transport),
             password_hasher: PasswordHasher::new(config.bcrypt_cost),
+            rate_limits: RateLimits::new(&config, &clock),
+            clock,
             config,
         }))
     }

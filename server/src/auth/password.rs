@@ -1,7 +1,9 @@
 //! bcrypt, on one worker so that a burst of logins leaves a core for reads.
 
+use anyhow::Context;
 use bcrypt::BcryptError;
 
+use crate::error::ApiResult;
 use crate::worker_pool::WorkerPool;
 
 pub struct PasswordHasher {
@@ -17,18 +19,15 @@ impl PasswordHasher {
         }
     }
 
-    pub async fn hash_password(&self, password: String) -> anyhow::Result<String> {
+    pub async fn hash_password(&self, password: String) -> ApiResult<String> {
         let cost = self.cost;
         let job = move || bcrypt::non_truncating_hash(password, cost);
-        Ok(self.workers.run_job(job).await??)
+        let result = self.workers.run_job(job).await?;
+        Ok(result.context("cannot hash the password")?)
     }
 
     /// Takes as long without a `hash` as with one, so that timing does not reveal accounts.
-    pub async fn verify_password(
-        &self,
-        password: String,
-        hash: Option<String>,
-    ) -> anyhow::Result<bool> {
+    pub async fn verify_password(&self, password: String, hash: Option<String>) -> ApiResult<bool> {
         let cost = self.cost;
         let job = move || match hash {
             Some(hash) => bcrypt::non_truncating_verify(password, &hash),
@@ -36,7 +35,7 @@ impl PasswordHasher {
         };
         match self.workers.run_job(job).await? {
             Err(BcryptError::Truncation(_)) => Ok(false),
-            result => Ok(result?),
+            result => Ok(result.context("cannot verify the password")?),
         }
     }
 }

@@ -18,7 +18,7 @@ pub const SESSION_IDLE_TIMEOUT: TimeDelta = TimeDelta::days(30);
 const LAST_USED_WRITE_INTERVAL: TimeDelta = TimeDelta::hours(1);
 const TOKEN_LENGTH: usize = 43;
 
-pub fn hash_token(token: &str) -> Vec<u8> {
+fn hash_token(token: &str) -> Vec<u8> {
     Sha256::digest(token).to_vec()
 }
 
@@ -36,6 +36,24 @@ pub async fn create_session(
     };
     session.into_active_model().insert(connection).await?;
     Ok(token)
+}
+
+pub async fn delete_session(connection: &impl ConnectionTrait, token: &str) -> Result<(), DbErr> {
+    session::Entity::delete_by_id(hash_token(token))
+        .exec(connection)
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_user_sessions(
+    connection: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> Result<(), DbErr> {
+    session::Entity::delete_many()
+        .filter(session::Column::UserId.eq(user_id))
+        .exec(connection)
+        .await?;
+    Ok(())
 }
 
 /// Returns the user of an unexpired session, and extends the session.

@@ -1,20 +1,14 @@
-use axum_test::TestResponse;
 use piyola_server::entities::user::Role;
 use serde_json::json;
 
 use crate::support::{PASSWORD, ProblemAssertions, TestApp};
-
-async fn post_login(app: &TestApp, email: &str, password: &str) -> TestResponse {
-    let body = json!({ "email": email, "password": password });
-    app.diner.post("/auth/login").json(&body).await
-}
 
 #[tokio::test]
 async fn login_returns_the_user() {
     let app = TestApp::new().await;
     let curator = app.create_user(Role::Curator).await;
 
-    let response = post_login(&app, &curator.email, PASSWORD).await;
+    let response = app.post_login(&curator.email, PASSWORD).await;
 
     response
         .assert_json_contains(&json!({ "user": { "email": curator.email, "role": "curator" } }));
@@ -26,7 +20,7 @@ async fn login_ignores_case_and_surrounding_spaces_in_the_email() {
     let manager = app.create_user(Role::Manager).await;
     let typed_email = format!(" {} ", manager.email.to_uppercase());
 
-    let response = post_login(&app, &typed_email, PASSWORD).await;
+    let response = app.post_login(&typed_email, PASSWORD).await;
 
     response.assert_status_ok();
 }
@@ -36,8 +30,8 @@ async fn wrong_password_and_unknown_email_get_the_same_response() {
     let app = TestApp::new().await;
     let manager = app.create_user(Role::Manager).await;
 
-    let wrong_password = post_login(&app, &manager.email, "wrong password").await;
-    let unknown_email = post_login(&app, "unknown@piyola.test", PASSWORD).await;
+    let wrong_password = app.post_login(&manager.email, "wrong password").await;
+    let unknown_email = app.post_login("unknown@piyola.test", PASSWORD).await;
 
     wrong_password.assert_problem(401, "invalid_credentials");
     assert_eq!(unknown_email.text(), wrong_password.text());
@@ -48,7 +42,7 @@ async fn password_beyond_the_bcrypt_maximum_is_incorrect() {
     let app = TestApp::new().await;
     let manager = app.create_user(Role::Manager).await;
 
-    let response = post_login(&app, &manager.email, &"x".repeat(100)).await;
+    let response = app.post_login(&manager.email, &"x".repeat(100)).await;
 
     response.assert_problem(401, "invalid_credentials");
 }

@@ -21,6 +21,7 @@ fn invalid_variable_is_named() {
         ("RATE_LIMIT_PER_MINUTE", "0"),
         ("CORS_ALLOWED_ORIGINS", "*"),
         ("TRUSTED_PROXIES", "127.0.0.1, proxy"),
+        ("ANDROID_CERT_FINGERPRINTS", "AB:CD"),
     ] {
         let message = get_error_message(name, value);
         assert!(

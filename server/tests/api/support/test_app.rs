@@ -11,22 +11,25 @@ use piyola_server::clock::Clock;
 use piyola_server::config::{Config, Variables};
 use piyola_server::entities::user::Role;
 use piyola_server::language::Language;
+use piyola_server::mail::Mail;
 use piyola_server::router::build_router;
 use piyola_server::state::{AppState, SharedState};
 use tempfile::TempDir;
 use uuid::Uuid;
 
 use super::clock::TestClock;
+use super::mail::MemoryMailTransport;
 
 pub const PASSWORD: &str = "correct horse";
 const BCRYPT_MIN_COST: u32 = 4;
 
-/// The required settings, with `overrides` applied.
+/// The required settings and a rate limit that no test reaches, with `overrides` applied.
 pub fn build_variables(overrides: &[(&str, &str)]) -> Variables {
     let required = [
         ("PUBLIC_URL", "https://piyola.test"),
         ("SMTP_URL", "smtp://127.0.0.1:2525"),
         ("MAIL_FROM", "Piyola <mail@piyola.test>"),
+        ("RATE_LIMIT_PER_MINUTE", "1000000"),
     ];
     required
         .iter()
@@ -41,7 +44,8 @@ pub struct TestApp {
     pub diner: TestServer,
     pub clock: Arc<TestClock>,
     pub state: SharedState,
-    router: Router,
+    pub router: Router,
+    mail_transport: Arc<MemoryMailTransport>,
     _data_directory: TempDir,
 }
 
@@ -49,6 +53,7 @@ pub struct TestUser {
     /// A client that sends this user's session token.
     pub client: TestServer,
     pub email: String,
+    pub token: String,
 }
 
 impl TestApp {
@@ -57,14 +62,21 @@ impl TestApp {
     }
 
     pub async fn with_variables(overrides: &[(&str, &str)]) -> Self {
+        Self::with_config(Config::from_variables(&build_variables(overrides)).unwrap()).await
+    }
+
+    pub async fn with_config(config: Config) -> Self {
         let data_directory = TempDir::new().unwrap();
         let config = Config {
             data_directory: data_directory.path().to_owned(),
             bcrypt_cost: BCRYPT_MIN_COST,
-            ..Config::from_variables(&build_variables(overrides)).unwrap()
+            ..config
         };
         let clock = Arc::new(TestClock::new());
-        let state = AppState::new(config, clock.clone()).await.unwrap();
+        let mail_transport = Arc::new(MemoryMailTransport::default());
+        let state = AppState::new(config, clock.clone(), mail_transport.clone())
+            .await
+            .unwrap();
         let client_address = SocketAddr::from(([127, 0, 0, 1], 40000));
         let router = build_router(state.clone()).layer(MockConnectInfo(client_address));
         Self {
@@ -72,8 +84,15 @@ impl TestApp {
             clock,
             state,
             router,
+            mail_transport,
             _data_directory: data_directory,
         }
+    }
+
+    /// Returns the mail that was enqueued since the previous call.
+    pub async fn take_mail(&self) -> Vec<Mail> {
+        self.state.mail_queue.wait_until_empty().await;
+        self.mail_transport.take_mail()
     }
 
     /// Creates a signed-in user whose password is `PASSWORD`.
@@ -100,6 +119,7 @@ impl TestApp {
         TestUser {
             client,
             email: user.email,
+            token,
         }
     }
 }
