@@ -32,6 +32,20 @@ pub enum ApiError {
     NotFound,
     #[error("the route does not accept this method")]
     MethodNotAllowed,
+    #[error("deviceUid already reviewed restaurantId in the last 24 hours")]
+    DuplicateReview,
+    #[error("revision is not the restaurant's current revision")]
+    StaleRevision,
+    #[error("the resource's status does not allow this action")]
+    InvalidStatus,
+    #[error("cursor belongs to another history of the catalog; sync again without it")]
+    CursorExpired,
+    #[error("the request body is not a valid JPEG, PNG or WebP image")]
+    UnsupportedImage,
+    #[error("HEIF (HEIC) images are not supported; send JPEG, PNG or WebP")]
+    HeifNotSupported,
+    #[error("the image exceeds {max_megapixels} megapixels at 4 bytes per pixel")]
+    ImageTooLarge { max_megapixels: usize },
     #[error("the request body exceeds {max_bytes} bytes")]
     PayloadTooLarge { max_bytes: usize },
     #[error("Content-Type must be application/json")]
@@ -72,6 +86,13 @@ impl ApiError {
             Self::Forbidden => (StatusCode::FORBIDDEN, "forbidden"),
             Self::NotFound => (StatusCode::NOT_FOUND, "not_found"),
             Self::MethodNotAllowed => (StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed"),
+            Self::DuplicateReview => (StatusCode::CONFLICT, "duplicate_review"),
+            Self::StaleRevision => (StatusCode::CONFLICT, "stale_revision"),
+            Self::InvalidStatus => (StatusCode::CONFLICT, "invalid_status"),
+            Self::CursorExpired => (StatusCode::GONE, "cursor_expired"),
+            Self::UnsupportedImage => (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_image"),
+            Self::HeifNotSupported => (StatusCode::UNSUPPORTED_MEDIA_TYPE, "heif_not_supported"),
+            Self::ImageTooLarge { .. } => (StatusCode::PAYLOAD_TOO_LARGE, "image_too_large"),
             Self::PayloadTooLarge { .. } => (StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large"),
             Self::UnsupportedMediaType => {
                 (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_media_type")
@@ -86,6 +107,12 @@ impl ApiError {
 
 impl From<DbErr> for ApiError {
     fn from(error: DbErr) -> Self {
+        Self::Internal(error.into())
+    }
+}
+
+impl From<std::io::Error> for ApiError {
+    fn from(error: std::io::Error) -> Self {
         Self::Internal(error.into())
     }
 }

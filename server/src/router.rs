@@ -25,7 +25,13 @@ fn build_api_routes() -> ApiRouter {
         .merge(crate::auth::build_routes())
         .merge(crate::events::build_routes())
         .merge(crate::health::build_routes())
+        .merge(crate::menus::build_routes())
+        .merge(crate::photos::build_routes())
+        .merge(crate::questionnaires::build_routes())
         .merge(crate::reference::build_routes())
+        .merge(crate::restaurants::build_routes())
+        .merge(crate::reviews::build_routes())
+        .merge(crate::table_codes::build_routes())
 }
 
 pub fn build_openapi() -> OpenApi {

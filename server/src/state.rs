@@ -8,7 +8,9 @@ use crate::config::Config;
 use crate::database::Database;
 use crate::events::EventHub;
 use crate::mail::{MailQueue, MailTransport};
+use crate::photos::PhotoStore;
 use crate::rate_limits::RateLimits;
+use crate::response_cache::ResponseCache;
 
 pub type SharedState = Arc<AppState>;
 
@@ -19,6 +21,8 @@ pub struct AppState {
     pub events: EventHub,
     pub mail_queue: MailQueue,
     pub password_hasher: PasswordHasher,
+    pub photo_store: PhotoStore,
+    pub response_cache: ResponseCache,
     pub rate_limits: RateLimits,
 }
 
@@ -35,6 +39,8 @@ impl AppState {
             password_hasher: PasswordHasher::new(config.bcrypt_cost),
             rate_limits: RateLimits::new(&config, &clock),
             clock,
+            photo_store: PhotoStore::open(&config.data_directory)?,
+            response_cache: ResponseCache::default(),
             config,
         }))
     }

@@ -27,6 +27,10 @@ pub enum Violation {
     TooFew { limit: usize },
     #[error("has more than {limit} entries")]
     TooMany { limit: usize },
+    #[error("is outside Uzbekistan")]
+    OutsideUzbekistan,
+    #[error("has overlapping intervals")]
+    Overlapping,
     #[error("is invalid")]
     Invalid,
     #[error("refers to nothing that exists")]
@@ -88,6 +92,30 @@ pub fn validate_input(input: &impl Validate<Context = ()>) -> ApiResult<()> {
     })
 }
 
+/// Fails with a 422 unless `errors` is empty.
+pub fn ensure_no_errors(errors: Vec<FieldError>) -> ApiResult<()> {
+    if errors.is_empty() {
+        Ok(())
+    } else {
+        Err(ApiError::Validation(errors))
+    }
+}
+
+/// Fails with `too_many` on `field` when `count`, which includes the new entries, exceeds `limit`.
+pub fn ensure_count_within(field: &str, count: usize, limit: usize) -> ApiResult<()> {
+    if count > limit {
+        return Err(ApiError::for_field(field, Violation::TooMany { limit }));
+    }
+    Ok(())
+}
+
+/// For hand-written `Validate` implementations: adds a rule's failure to `report` under `path`.
+pub fn report_failure(report: &mut garde::Report, path: garde::Path, result: garde::Result) {
+    if let Err(error) = result {
+        report.append(path, error);
+    }
+}
+
 /// Rule: the text has `min` to `max` code points.
 pub fn check_length(min: usize, max: usize) -> impl Fn(&str, &()) -> garde::Result {
     move |text, ()| match text.chars().count() {
@@ -113,6 +141,7 @@ pub fn check_range<T: Copy + Into<f64>>(
     max: usize,
 ) -> impl Fn(&T, &()) -> garde::Result {
     move |number, ()| match (*number).into() {
+        value if value.is_nan() => Err(Violation::Invalid.into()),
         value if value < min as f64 => Err(Violation::TooSmall { limit: min }.into()),
         value if value > max as f64 => Err(Violation::TooLarge { limit: max }.into()),
         _ => Ok(()),
@@ -122,6 +151,12 @@ pub fn check_range<T: Copy + Into<f64>>(
 /// For `deserialize_with`: removes surrounding white space.
 pub fn trim_text<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
     Ok(String::deserialize(deserializer)?.trim().to_owned())
+}
+
+/// For `deserialize_with`: removes the white space around each entry.
+pub fn trim_texts<'de, D: Deserializer<'de>>(deserializer: D) -> Result<Vec<String>, D::Error> {
+    let texts = Vec::<String>::deserialize(deserializer)?;
+    Ok(texts.iter().map(|text| text.trim().to_owned()).collect())
 }
 
 /// For `deserialize_with`: removes surrounding white space, and reads blank text as `None`.

@@ -58,6 +58,10 @@ CREATE TABLE restaurants (
     rating_tenths          INTEGER NOT NULL,
     rating_count           INTEGER NOT NULL,
     rating_distribution    TEXT NOT NULL,
+    item_count             INTEGER NOT NULL DEFAULT 0,
+    estimated_byte_count   INTEGER NOT NULL DEFAULT 0,
+    photo_count            INTEGER NOT NULL DEFAULT 0,
+    photo_byte_count       INTEGER NOT NULL DEFAULT 0,
     name                   TEXT NOT NULL,
     category_id            TEXT REFERENCES categories,
     city_id                TEXT REFERENCES cities,
@@ -83,6 +87,15 @@ CREATE INDEX restaurants_by_rating ON restaurants (status, rating_tenths, rating
 CREATE INDEX restaurants_by_category
     ON restaurants (category_id, status, rating_tenths, rating_count, id);
 CREATE INDEX restaurants_by_city ON restaurants (city_id, status, rating_tenths, rating_count, id);
+CREATE INDEX restaurants_by_city_and_category
+    ON restaurants (city_id, category_id, status, rating_tenths, rating_count, id);
+-- Orders a city download and covers its totals.
+CREATE INDEX restaurants_for_download ON restaurants
+    (city_id, status, id, estimated_byte_count, photo_count, photo_byte_count);
+CREATE INDEX restaurants_by_name ON restaurants (name, id);
+CREATE INDEX restaurants_by_status_and_name ON restaurants (status, name, id);
+CREATE INDEX restaurants_by_queue_order
+    ON restaurants (status, first_approved_at IS NULL, submitted_at, id);
 
 CREATE TABLE restaurant_tombstones (
     restaurant_id   BLOB PRIMARY KEY NOT NULL,
@@ -92,12 +105,17 @@ CREATE TABLE restaurant_tombstones (
 CREATE TABLE photos (
     id               BLOB PRIMARY KEY NOT NULL,
     owner_id         BLOB NOT NULL REFERENCES users,
-    restaurant_id    BLOB REFERENCES restaurants ON DELETE SET NULL,
     small_byte_count INTEGER NOT NULL,
     created_at       TEXT NOT NULL
 );
-CREATE INDEX photos_by_owner ON photos (owner_id, restaurant_id);
-CREATE INDEX photos_by_restaurant ON photos (restaurant_id, created_at);
+CREATE INDEX photos_by_owner ON photos (owner_id, id);
+
+CREATE TABLE restaurant_photos (
+    restaurant_id BLOB NOT NULL REFERENCES restaurants ON DELETE CASCADE,
+    photo_id      BLOB NOT NULL REFERENCES photos,
+    PRIMARY KEY (restaurant_id, photo_id)
+) WITHOUT ROWID;
+CREATE INDEX restaurant_photos_by_photo ON restaurant_photos (photo_id);
 
 CREATE TABLE menu_sections (
     id            BLOB PRIMARY KEY NOT NULL,

@@ -8,6 +8,7 @@ pub mod menu_section;
 pub mod photo;
 pub mod questionnaire;
 pub mod restaurant;
+pub mod restaurant_photo;
 pub mod restaurant_tombstone;
 pub mod review;
 pub mod session;

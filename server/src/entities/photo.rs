@@ -6,8 +6,6 @@ pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]
     pub id: Uuid,
     pub owner_id: Uuid,
-    /// `None` while neither a profile nor a menu item uses the photo.
-    pub restaurant_id: Option<Uuid>,
     pub small_byte_count: i64,
     pub created_at: DateTimeUtc,
 }

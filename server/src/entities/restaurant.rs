@@ -3,7 +3,7 @@ use sea_orm::entity::prelude::*;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-#[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
+#[derive(Clone, Debug, Default, PartialEq, DeriveEntityModel)]
 #[sea_orm(table_name = "restaurants")]
 pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]
@@ -18,6 +18,13 @@ pub struct Model {
     pub rating_tenths: i32,
     pub rating_count: i32,
     pub rating_distribution: RatingDistribution,
+    pub item_count: i64,
+    /// The approximate size of the public detail response, uncompressed.
+    pub estimated_byte_count: i64,
+    /// The number of distinct photos in the profile and the menu.
+    pub photo_count: i64,
+    /// The total size of those photos' small files.
+    pub photo_byte_count: i64,
     pub name: String,
     pub category_id: Option<String>,
     pub city_id: Option<String>,
@@ -39,12 +46,29 @@ pub struct Model {
     pub updated_at: DateTimeUtc,
 }
 
+impl Model {
+    pub fn is_approved(&self) -> bool {
+        self.status == RestaurantStatus::Approved
+    }
+}
+
 #[derive(
-    Clone, Copy, Debug, PartialEq, Eq, EnumIter, DeriveActiveEnum, Serialize, Deserialize, ToSchema,
+    Clone,
+    Copy,
+    Debug,
+    Default,
+    PartialEq,
+    Eq,
+    EnumIter,
+    DeriveActiveEnum,
+    Serialize,
+    Deserialize,
+    ToSchema,
 )]
 #[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
 #[serde(rename_all = "snake_case")]
 pub enum RestaurantStatus {
+    #[default]
     Draft,
     Pending,
     Approved,

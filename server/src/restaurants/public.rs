@@ -1,0 +1,91 @@
+//! The list and the page of a restaurant.
+
+use axum::Json;
+use axum::response::Response;
+use garde::Validate;
+use sea_orm::{ColumnTrait, Order, QueryFilter, QueryTrait, Select};
+use serde::Deserialize;
+use utoipa::IntoParams;
+
+use super::public_types::{RestaurantDetail, RestaurantSummary, load_restaurant_detail};
+use super::queries::select_approved_restaurants;
+use crate::entities::restaurant::{self, Column};
+use crate::error::ApiResult;
+use crate::extract::{PathId, ValidQuery};
+use crate::pagination::{Keyset, Page, PageQuery};
+use crate::response_cache::{CacheableRequest, DataScope};
+use crate::reviews::STARS_MAX;
+use crate::validation::{check_range, trim_optional_text};
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct RestaurantFilter {
+    /// A category id.
+    #[serde(default, deserialize_with = "trim_optional_text")]
+    #[garde(skip)]
+    category: Option<String>,
+    /// A city id.
+    #[serde(default, deserialize_with = "trim_optional_text")]
+    #[garde(skip)]
+    city: Option<String>,
+    /// The lowest `ratingAvg`. A value above 0 leaves out restaurants without reviews.
+    #[garde(inner(custom(check_range(0, STARS_MAX))))]
+    min_rating: Option<f64>,
+}
+
+impl RestaurantFilter {
+    pub fn select_restaurants(self) -> Select<restaurant::Entity> {
+        let min_tenths = self.min_rating.map(|rating| (rating * 10.0).ceil() as i32);
+        select_approved_restaurants()
+            .apply_if(self.category, |query, id| {
+                query.filter(Column::CategoryId.eq(id))
+            })
+            .apply_if(self.city, |query, id| query.filter(Column::CityId.eq(id)))
+            .apply_if(min_tenths, |query, tenths| {
+                query.filter(Column::RatingTenths.gte(tenths))
+            })
+    }
+}
+
+/// Lists approved restaurants, best rated first.
+#[utoipa::path(
+    get,
+    path = "/restaurants",
+    tag = "public",
+    params(RestaurantFilter, PageQuery),
+    responses((status = OK, body = Page<RestaurantSummary>), (status = NOT_MODIFIED)),
+)]
+pub async fn list_restaurants(
+    request: CacheableRequest,
+    ValidQuery(filter): ValidQuery<RestaurantFilter>,
+    ValidQuery(page_query): ValidQuery<PageQuery>,
+) -> ApiResult<Response> {
+    let build_page = |snapshot| async move {
+        let keyset = Keyset::new(
+            [Column::RatingTenths, Column::RatingCount, Column::Id],
+            Order::Desc,
+            |row: &restaurant::Model| (row.rating_tenths, row.rating_count, row.id),
+        );
+        let query = filter.select_restaurants();
+        let page: Page<RestaurantSummary> = page_query.fetch_page(&snapshot, query, keyset).await?;
+        Ok(Json(page))
+    };
+    request.get_response(DataScope::Catalog, build_page).await
+}
+
+/// Returns an approved restaurant with its menu and active questionnaire.
+#[utoipa::path(
+    get,
+    path = "/restaurants/{id}",
+    tag = "public",
+    params(("id" = Uuid, Path)),
+    responses((status = OK, body = RestaurantDetail), (status = NOT_MODIFIED)),
+)]
+pub async fn get_restaurant(request: CacheableRequest, PathId(id): PathId) -> ApiResult<Response> {
+    let build_detail =
+        |snapshot| async move { load_restaurant_detail(&snapshot, id).await.map(Json) };
+    request
+        .get_response(DataScope::Restaurant(id), build_detail)
+        .await
+}
