@@ -1,8 +1,10 @@
 //! The SQLite connection pools.
 
+use std::fs::DirBuilder;
+use std::os::unix::fs::DirBuilderExt;
 use std::path::Path;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use migration::{Migrator, MigratorTrait};
 use sea_orm::sqlx::sqlite::{SqliteJournalMode, SqliteSynchronous};
 use sea_orm::{
@@ -26,11 +28,12 @@ impl Database {
     pub async fn open(data_directory: &Path) -> anyhow::Result<Self> {
         let describe_failure =
             || format!("cannot open DATA_DIRECTORY {}", data_directory.display());
-        std::fs::create_dir_all(data_directory).with_context(describe_failure)?;
+        create_private_directory(data_directory).with_context(describe_failure)?;
         let file = data_directory.join(DATABASE_FILE_NAME);
         let writer = connect_pool(&file, 1)
             .await
             .with_context(describe_failure)?;
+        check_schema_version(&writer).await?;
         Migrator::up(&writer, None).await?;
         let reader = connect_pool(&file, READER_CONNECTION_COUNT).await?;
         Ok(Self { reader, writer })
@@ -51,7 +54,32 @@ impl Database {
     }
 }
 
-async fn connect_pool(file: &Path, connection_count: u32) -> Result<DatabaseConnection, DbErr> {
+/// Creates `directory`, if it is missing, for this user only: the database holds password hashes.
+pub fn create_private_directory(directory: &Path) -> std::io::Result<()> {
+    DirBuilder::new()
+        .recursive(true)
+        .mode(0o700)
+        .create(directory)
+}
+
+/// Fails when the database has a migration that this release does not know.
+pub async fn check_schema_version(connection: &DatabaseConnection) -> anyhow::Result<()> {
+    let known_migrations = Migrator::migrations();
+    for applied in Migrator::get_migration_models(connection).await? {
+        ensure!(
+            known_migrations
+                .iter()
+                .any(|known| known.name() == applied.version),
+            "the database was written by a newer release: piyola-server {} does not know \
+             migration {}. Install the newer release, or restore a backup made before the upgrade",
+            env!("CARGO_PKG_VERSION"),
+            applied.version,
+        );
+    }
+    Ok(())
+}
+
+pub async fn connect_pool(file: &Path, connection_count: u32) -> Result<DatabaseConnection, DbErr> {
     let file = file.to_owned();
     let mut options = ConnectOptions::new("sqlite:");
     options

@@ -2,6 +2,7 @@
 
 mod app_links;
 pub mod auth;
+pub mod cleanup;
 mod client_address;
 pub mod clock;
 pub mod commands;
@@ -17,6 +18,7 @@ pub mod limits;
 pub mod mail;
 mod menus;
 mod middleware;
+mod notifications;
 mod openapi;
 mod pagination;
 pub mod photos;

@@ -37,6 +37,8 @@ pub enum Violation {
     Unknown,
     #[error("is already in use")]
     Duplicate,
+    #[error("is incorrect")]
+    Incorrect,
 }
 
 /// garde errors hold only a message, so a violation passes through garde as JSON.

@@ -1,5 +1,6 @@
 //! Accounts and sessions.
 
+mod account_deletion;
 pub mod codes;
 pub mod credentials;
 mod extractors;
@@ -23,4 +24,5 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(registration::confirm_registration))
         .routes(routes!(password_reset::request_password_reset))
         .routes(routes!(password_reset::confirm_password_reset))
+        .routes(routes!(account_deletion::delete_account))
 }

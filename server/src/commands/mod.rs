@@ -1,7 +1,10 @@
 //! The command line.
 
+mod create_backup;
 mod create_user;
 mod serve;
+
+use std::path::PathBuf;
 
 use clap::Parser;
 
@@ -21,6 +24,11 @@ pub enum Command {
         #[arg(long)]
         role: Role,
     },
+    /// Copies the database and photos, also while serve runs; the copy is a valid DATA_DIRECTORY
+    CreateBackup {
+        /// A directory that is empty or does not exist
+        output_directory: PathBuf,
+    },
     /// Prints the OpenAPI document
     PrintOpenapi,
 }
@@ -30,6 +38,9 @@ impl Command {
         match self {
             Self::Serve => serve::run_server().await,
             Self::CreateUser { email, role } => create_user::create_user(&email, role).await,
+            Self::CreateBackup { output_directory } => {
+                create_backup::create_backup(&output_directory).await
+            }
             Self::PrintOpenapi => {
                 println!("{}", build_openapi().to_pretty_json()?);
                 Ok(())

@@ -14,6 +14,7 @@ use tracing_subscriber::EnvFilter;
 use tracing_subscriber::filter::Targets;
 use tracing_subscriber::prelude::*;
 
+use crate::cleanup::run_cleanup_task;
 use crate::clock::SystemClock;
 use crate::config::Config;
 use crate::mail::SmtpMailTransport;
@@ -39,6 +40,7 @@ pub async fn run_server() -> anyhow::Result<()> {
         .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
     tracing::info!("listening on {}", listener.local_addr()?);
 
+    tokio::spawn(run_cleanup_task(state.clone()));
     let (shutdown_sender, shutdown_receiver) = oneshot::channel();
     let server = tokio::spawn(serve_requests(listener, state.clone(), shutdown_receiver));
     tokio::select! {

@@ -31,6 +31,7 @@ pub enum Event {
     },
 }
 
+#[derive(Clone)]
 pub struct EventHub {
     sender: broadcast::Sender<Event>,
     connection_permits: Arc<Semaphore>,

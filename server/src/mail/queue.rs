@@ -12,6 +12,7 @@ const QUEUE_CAPACITY: u32 = 1_000;
 const FIRST_RETRY_DELAY: Duration = Duration::from_millis(500);
 const MAX_RETRY_DELAY: Duration = Duration::from_secs(60);
 
+#[derive(Clone)]
 pub struct MailQueue {
     transport: Arc<dyn MailTransport>,
     /// Each undelivered mail holds one permit.

@@ -21,6 +21,7 @@ use crate::entities::restaurant::{self, RestaurantStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{PathId, ValidJson};
 use crate::limits::RESTAURANT_MAX_COUNT;
+use crate::notifications::Notifications;
 use crate::pagination::List;
 use crate::questionnaires::load_active_questionnaires;
 use crate::state::SharedState;
@@ -209,7 +210,8 @@ pub async fn delete_restaurant(
     let transaction = state.database.begin_write().await?;
     let restaurant = find_owned_restaurant(&transaction, manager.id, id).await?;
     let photo_ids = delete_restaurant_rows(&transaction, &restaurant).await?;
-    transaction.commit().await?;
+    let notifications = Notifications::for_deletion(&[restaurant]);
+    notifications.commit_and_send(&state, transaction).await?;
     state.photo_store.delete_files(&photo_ids).await;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -10,6 +10,7 @@ use uuid::Uuid;
 use super::public_types::RestaurantSummary;
 use crate::entities::{restaurant, restaurant_tombstone};
 use crate::error::ApiResult;
+use crate::notifications::Notifications;
 use crate::photos::{attach_used_photos, delete_restaurant_photos};
 use crate::state::AppState;
 
@@ -58,7 +59,9 @@ pub async fn commit_change(
         restaurant.change_sequence = increment_change_sequence(&transaction).await?;
     }
     save_changed_columns(&transaction, previous, &restaurant).await?;
-    transaction.commit().await?;
+    let notifications =
+        Notifications::for_change(&transaction, previous, &restaurant, kind).await?;
+    notifications.commit_and_send(state, transaction).await?;
     Ok(restaurant)
 }
 

@@ -7,6 +7,7 @@ mod login;
 mod mail;
 mod mailed_codes;
 mod password_reset;
+mod process;
 mod rate_limits;
 mod reference;
 mod registration;

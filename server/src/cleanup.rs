@@ -1,0 +1,48 @@
+//! The background task that deletes expired data.
+
+use std::time::Duration;
+
+use chrono::TimeDelta;
+use sea_orm::{ColumnTrait, DbErr, EntityTrait, QueryFilter};
+use tokio::time::sleep;
+
+use crate::auth::sessions::SESSION_IDLE_TIMEOUT;
+use crate::entities::{photo, session, verification_code};
+use crate::photos::delete_unattached_photos;
+use crate::state::{AppState, SharedState};
+
+const CLEANUP_INTERVAL: Duration = Duration::from_hours(1);
+const UNATTACHED_PHOTO_LIFETIME: TimeDelta = TimeDelta::days(7);
+
+/// Cleans up at once, and then every hour.
+pub async fn run_cleanup_task(state: SharedState) {
+    loop {
+        if let Err(error) = delete_expired_data(&state).await {
+            tracing::error!("cleanup failed: {error}");
+        }
+        sleep(CLEANUP_INTERVAL).await;
+    }
+}
+
+pub async fn delete_expired_data(state: &AppState) -> Result<(), DbErr> {
+    let now = state.clock.now();
+    let writer = &state.database.writer;
+    let sessions = session::Entity::delete_many()
+        .filter(session::Column::LastUsedAt.lte(now - SESSION_IDLE_TIMEOUT))
+        .exec(writer)
+        .await?;
+    let codes = verification_code::Entity::delete_many()
+        .filter(verification_code::Column::ExpiresAt.lte(now))
+        .exec(writer)
+        .await?;
+    let is_expired_photo = photo::Column::CreatedAt.lte(now - UNATTACHED_PHOTO_LIFETIME);
+    let photo_ids = delete_unattached_photos(writer, is_expired_photo).await?;
+    state.photo_store.delete_files(&photo_ids).await;
+    tracing::info!(
+        session_count = sessions.rows_affected,
+        code_count = codes.rows_affected,
+        photo_count = photo_ids.len(),
+        "deleted expired data"
+    );
+    Ok(())
+}

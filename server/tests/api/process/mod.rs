@@ -1,0 +1,9 @@
+//! Tests that run the real executable, on loopback.
+
+mod backup;
+mod commands;
+mod concurrent_writes;
+mod harness;
+mod logs;
+mod shutdown;
+mod smtp_outage;
