@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 /** A directory may import from its own layer and from the layers after it. */
@@ -36,7 +36,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['bench/**', 'dev/**', 'test/**', '*.config.js'],
+    files: ['bench/**', 'dev/**', 'test/**', 'config/build/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./config/build/metro');
+
+module.exports = createMetroConfig(__dirname);
