@@ -1,0 +1,10 @@
+import { Text } from './Text';
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="bodySmall" color="primaryText">
+      {message}
+    </Text>
+  );
+}

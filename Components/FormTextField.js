@@ -1,0 +1,30 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from '../hooks/useTranslation';
+import { describeViolation } from '../utils/errorMessages';
+import { TextField } from './TextField';
+
+/** A TextField bound to react-hook-form. `rule` is a field rule as in utils/fieldRules.js. */
+export function FormTextField({ control, name, rule, ...props }) {
+  const { t } = useTranslation();
+
+  function validate(text, formValues) {
+    const violation = rule?.(text ?? '', formValues);
+    return violation ? describeViolation(t, violation) : true;
+  }
+
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name, rules: { validate } });
+
+  return (
+    <TextField
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      errorMessage={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { RadioCard } from './RadioCard';
+import { Sheet } from './Sheet';
+
+/**
+ * A sheet for choosing one value.
+ * @param {{options: {value: unknown, label: string, detail?: string}[]}} props
+ */
+export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }) {
+  return (
+    <Sheet onClose={onClose} {...sheetProps}>
+      {options.map((option) => (
+        <RadioCard
+          key={String(option.value)}
+          label={option.label}
+          detail={option.detail}
+          isSelected={option.value === value}
+          onPress={() => {
+            onClose();
+            onChange(option.value);
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+}

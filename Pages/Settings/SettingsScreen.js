@@ -1,0 +1,60 @@
+import Constants from 'expo-constants';
+import { StyleSheet } from 'react-native';
+import { BrandHeader } from '../../Components/BrandHeader';
+import { Screen } from '../../Components/Screen';
+import { ScreenScrollView } from '../../Components/ScreenScrollView';
+import { Text } from '../../Components/Text';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../constants/languages';
+import { useStyles } from '../../context/ThemeContext';
+import { useTranslation } from '../../hooks/useTranslation';
+import { PreferenceRow } from './PreferenceRow';
+
+const THEME_PREFERENCES = ['system', 'light', 'dark'];
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <Screen>
+      <BrandHeader title={t('settings.title')} />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <PreferenceRow
+          settingName="language"
+          title={t('settings.language')}
+          icon="translate"
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        />
+        <PreferenceRow
+          settingName="themePreference"
+          title={t('settings.theme')}
+          icon="theme-light-dark"
+          tone="info"
+          options={THEME_PREFERENCES.map((value) => ({
+            value,
+            label: t(`settings.themes.${value}`),
+          }))}
+        />
+
+        <Text role="heading" variant="heading" style={styles.heading}>
+          {t('settings.offlineHeading')}
+        </Text>
+
+        <Text role="heading" variant="heading" style={styles.heading}>
+          {t('settings.moreHeading')}
+        </Text>
+
+        <Text variant="bodySmall" color="textSecondary" align="center" style={styles.version}>
+          Piyola {Constants.expoConfig.version}
+        </Text>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    content: { gap: spacing.sm },
+    heading: { marginTop: spacing.md },
+    version: { marginTop: spacing.md },
+  });

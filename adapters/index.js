@@ -1,0 +1,24 @@
+// The phone's capabilities. Everything else reaches them through the `adapters` prop of App.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { appState } from './appState';
+import { appearance } from './appearance';
+import { clock } from './clock';
+import { haptics } from './haptics';
+import { linkOpener } from './linkOpener';
+import { location } from './location';
+import { network } from './network';
+import { tokenStore } from './tokenStore';
+
+export const adapters = {
+  appearance,
+  appState,
+  clock,
+  getLocales,
+  haptics,
+  keyValueStore: AsyncStorage,
+  linkOpener,
+  location,
+  network,
+  tokenStore,
+};

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '../context/RuntimeContext';
+
+function createStoreHook(storeName) {
+  return function useRuntimeStore(selector) {
+    return useStore(useRuntime()[storeName], selector);
+  };
+}
+
+export const useClockStore = createStoreHook('clockStore');
+export const useConfirmationStore = createStoreHook('confirmationStore');
+export const useConnectionStore = createStoreHook('connectionStore');
+export const useLocationStore = createStoreHook('locationStore');
+export const useSessionStore = createStoreHook('sessionStore');
+export const useSettingsStore = createStoreHook('settingsStore');
+export const useToastStore = createStoreHook('toastStore');

@@ -1,0 +1,52 @@
+// The runtime holds everything with state: the HTTP client, the query cache and the stores. App
+// creates one, and no module keeps state of its own, so mounting App again equals a restart.
+import { createHttpClient } from '../config/httpClient';
+import { createQueryClient } from '../config/queryClient';
+import { createClockStore, startMinuteTicks } from './clockStore';
+import { createConfirmationStore } from './confirmationStore';
+import { createConnectionStore, startConnectionMonitor } from './connectionStore';
+import { createLocationStore } from './locationStore';
+import { createSessionStore } from './sessionStore';
+import { createSettingsStore } from './settingsStore';
+import { createToastStore } from './toastStore';
+
+/** Each factory receives the runtime with the entries above its own. */
+const STORE_FACTORIES = {
+  toastStore: createToastStore,
+  confirmationStore: createConfirmationStore,
+  clockStore: createClockStore,
+  connectionStore: createConnectionStore,
+  locationStore: createLocationStore,
+  settingsStore: createSettingsStore,
+  sessionStore: createSessionStore,
+};
+
+/** Each task receives the loaded runtime and returns a function that stops it. */
+const BACKGROUND_TASKS = [startMinuteTicks, startConnectionMonitor];
+
+export function createRuntime({ adapters, serverUrl }) {
+  const runtime = {
+    adapters,
+    serverUrl,
+    client: createHttpClient(serverUrl),
+    queryClient: createQueryClient(),
+  };
+  for (const [name, createStore] of Object.entries(STORE_FACTORIES)) {
+    runtime[name] = createStore(runtime);
+  }
+  return runtime;
+}
+
+/** Runs every store's `load` action. A store whose data cannot be read keeps its defaults. */
+export async function loadStores(runtime) {
+  const stores = Object.keys(STORE_FACTORIES).map((name) => runtime[name]);
+  await Promise.allSettled(stores.map((store) => store.getState().load?.()));
+}
+
+export function startBackgroundTasks(runtime) {
+  const stopFunctions = BACKGROUND_TASKS.map((startTask) => startTask(runtime));
+  return () => {
+    stopFunctions.forEach((stopTask) => stopTask());
+    runtime.queryClient.clear();
+  };
+}

@@ -1,0 +1,13 @@
+import { createStore } from 'zustand';
+
+/** The short message shown over the current screen. */
+export function createToastStore() {
+  return createStore((set) => ({
+    /** @type {{message: string} | {error: {code: string}} | null} */
+    toast: null,
+    showToast: (message) => set({ toast: { message } }),
+    /** Shows the translated cause of `error`. */
+    showError: (error) => set({ toast: { error } }),
+    hideToast: () => set({ toast: null }),
+  }));
+}
