@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import cases from '../../server/rules/search-cases.json';
 import { createMatcher, createSearchKey } from '../../utils/searchText';
 

@@ -1,0 +1,22 @@
+// The adapters of the browser preview: the phone's own where they work, stand-ins elsewhere.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { appState } from '../../adapters/appState';
+import { clock } from '../../adapters/clock';
+import { location } from '../../adapters/location';
+import { appearance } from './appearance';
+import { linkOpener } from './linkOpener';
+import { network } from './network';
+
+export const adapters = {
+  appearance,
+  appState,
+  clock,
+  getLocales,
+  haptics: { signalSelection() {}, signalSuccess() {} },
+  keyValueStore: AsyncStorage,
+  linkOpener,
+  location,
+  network,
+  tokenStore: AsyncStorage,
+};

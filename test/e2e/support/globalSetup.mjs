@@ -1,0 +1,31 @@
+// Builds what the Chromium tests share. Each step is skipped when its variable names a result.
+import { once } from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+import express from 'express';
+import { ensureDemoData } from '../../../dev/launcher/demoData.mjs';
+import { BUILD_DIRECTORY } from '../../../dev/launcher/paths.mjs';
+import { exportPreview } from '../../../dev/launcher/previewExport.mjs';
+import { buildServer } from '../../../dev/launcher/server.mjs';
+
+async function seedDemoData(executablePath) {
+  const dataDirectory = path.join(BUILD_DIRECTORY, 'demo-data');
+  fs.rmSync(dataDirectory, { recursive: true, force: true });
+  await ensureDemoData({ executablePath, dataDirectory });
+  return dataDirectory;
+}
+
+export default async function prepareTestRun() {
+  const { env } = process;
+  env.E2E_SERVER_EXECUTABLE ??= await buildServer();
+  env.E2E_DEMO_DIRECTORY ??= await seedDemoData(env.E2E_SERVER_EXECUTABLE);
+  env.E2E_PREVIEW_DIRECTORY ??= exportPreview(path.join(BUILD_DIRECTORY, 'preview'));
+
+  const root = env.E2E_PREVIEW_DIRECTORY;
+  const previewServer = express()
+    .use(express.static(root), (_request, response) => response.sendFile('index.html', { root }))
+    .listen(0, '127.0.0.1');
+  await once(previewServer, 'listening');
+  env.E2E_PREVIEW_URL = `http://127.0.0.1:${previewServer.address().port}`;
+  return () => previewServer.close();
+}

@@ -1,0 +1,29 @@
+import { createFakeClock } from './clock';
+import { createEventSource } from './eventSource';
+import { createFakeKeyValueStore } from './keyValueStore';
+
+/** The adapters of a freshly installed app. Methods that start with `emit` are for tests. */
+export function createFakeAdapters({ now } = {}) {
+  const foregroundEvents = createEventSource();
+  const connectEvents = createEventSource();
+
+  return {
+    appearance: { applyThemePreference: jest.fn() },
+    appState: {
+      subscribeToForeground: foregroundEvents.subscribe,
+      emitForeground: foregroundEvents.emit,
+    },
+    clock: createFakeClock(now),
+    getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+    haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
+    keyValueStore: createFakeKeyValueStore(),
+    linkOpener: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
+    location: {
+      hasPermission: jest.fn(async () => false),
+      requestPermission: jest.fn(async () => true),
+      getPosition: jest.fn(async () => ({ lat: 41.326543, lng: 69.228761 })),
+    },
+    network: { subscribeToConnect: connectEvents.subscribe, emitConnect: connectEvents.emit },
+    tokenStore: createFakeKeyValueStore(),
+  };
+}

@@ -1,0 +1,26 @@
+// What a user does. Each function waits for its element to appear.
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
+
+export async function pressControl(role, name) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+
+export const pressRadio = (name) => pressControl('radio', name);
+
+export async function pressDialogButton(name) {
+  const dialog = (await screen.findAllByTestId('dialog')).at(-1);
+  await fireEventAsync.press(await within(dialog).findByRole('button', { name }));
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(name) {
+  const bar = await screen.findByTestId('bottom-navigation-bar');
+  // Paper's tab bar ignores presses until it has been measured.
+  await fireEventAsync(bar, 'layout', { nativeEvent: { layout: { width: 400, height: 80 } } });
+  await fireEventAsync.press(within(bar).getByLabelText(name));
+}
