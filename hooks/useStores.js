@@ -13,4 +13,5 @@ export const useConnectionStore = createStoreHook('connectionStore');
 export const useLocationStore = createStoreHook('locationStore');
 export const useSessionStore = createStoreHook('sessionStore');
 export const useSettingsStore = createStoreHook('settingsStore');
+export const useTableStore = createStoreHook('tableStore');
 export const useToastStore = createStoreHook('toastStore');

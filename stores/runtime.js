@@ -8,6 +8,7 @@ import { createConnectionStore, startConnectionMonitor } from './connectionStore
 import { createLocationStore } from './locationStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
+import { createTableStore } from './tableStore';
 import { createToastStore } from './toastStore';
 
 /** Each factory receives the runtime with the entries above its own. */
@@ -19,6 +20,7 @@ const STORE_FACTORIES = {
   locationStore: createLocationStore,
   settingsStore: createSettingsStore,
   sessionStore: createSessionStore,
+  tableStore: createTableStore,
 };
 
 /** Each task receives the loaded runtime and returns a function that stops it. */
