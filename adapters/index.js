@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { linkOpener } from './linkOpener';
 import { location } from './location';
 import { network } from './network';
+import { photoPicker } from './photoPicker';
 import { tokenStore } from './tokenStore';
 
 export const adapters = {
@@ -20,5 +21,6 @@ export const adapters = {
   linkOpener,
   location,
   network,
+  photoPicker,
   tokenStore,
 };

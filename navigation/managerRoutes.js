@@ -1,1 +1,3 @@
-export const managerRoutes = [];
+import { DashboardScreen } from '../Pages/Dashboard/DashboardScreen';
+
+export const managerRoutes = [{ name: 'Dashboard', component: DashboardScreen }];

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { revokeSession } from '../services/api/account';
 import { createStoredValue } from '../services/storedValue';
 
 /** Other routes get no token, so that a manager's own reviews and browsing stay anonymous. */
@@ -31,6 +32,12 @@ export function createSessionStore({ adapters, client, queryClient }) {
       set({ token: null, user: null, isExpired: false });
       removePrivateQueries();
       await storedSession.remove();
+    },
+
+    /** Ends the session on the phone at once. A token that cannot be revoked expires unused. */
+    async signOut() {
+      revokeSession(client, get().token).catch(() => {});
+      await get().endSession();
     },
   }));
 

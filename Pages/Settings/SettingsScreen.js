@@ -7,6 +7,7 @@ import { Text } from '../../Components/Text';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../constants/languages';
 import { useStyles } from '../../context/ThemeContext';
 import { useTranslation } from '../../hooks/useTranslation';
+import { AccountRow } from './AccountRow';
 import { PreferenceRow } from './PreferenceRow';
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'];
@@ -43,6 +44,7 @@ export function SettingsScreen() {
         <Text role="heading" variant="heading" style={styles.heading}>
           {t('settings.moreHeading')}
         </Text>
+        <AccountRow />
 
         <Text variant="bodySmall" color="textSecondary" align="center" style={styles.version}>
           Piyola {Constants.expoConfig.version}

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { createDatabase } from './database';
 import { createFaults } from './faults';
+import { addManagerRestaurantRoutes } from './managerRestaurantRoutes';
 import { addPublicRoutes } from './publicRoutes';
 import { requireSession, sendProblem } from './responses';
 import { addReviewRoutes } from './reviewRoutes';
@@ -12,6 +13,8 @@ const ROUTE_MODULES = [
   // Diners
   addPublicRoutes,
   addReviewRoutes,
+  // Managers
+  addManagerRestaurantRoutes,
 ];
 
 export async function startFakeServer(clock) {

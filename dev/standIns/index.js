@@ -7,6 +7,7 @@ import { location } from '../../adapters/location';
 import { appearance } from './appearance';
 import { linkOpener } from './linkOpener';
 import { network } from './network';
+import { photoPicker } from './photoPicker';
 
 export const adapters = {
   appearance,
@@ -18,5 +19,6 @@ export const adapters = {
   linkOpener,
   location,
   network,
+  photoPicker,
   tokenStore: AsyncStorage,
 };

@@ -1,6 +1,7 @@
 import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
 import { createFakeKeyValueStore } from './keyValueStore';
+import { createFakePhotoPicker } from './photoPicker';
 
 /** The adapters of a freshly installed app. Methods that start with `emit` are for tests. */
 export function createFakeAdapters({ now } = {}) {
@@ -24,6 +25,7 @@ export function createFakeAdapters({ now } = {}) {
       getPosition: jest.fn(async () => ({ lat: 41.326543, lng: 69.228761 })),
     },
     network: { subscribeToConnect: connectEvents.subscribe, emitConnect: connectEvents.emit },
+    photoPicker: createFakePhotoPicker(),
     tokenStore: createFakeKeyValueStore(),
   };
 }

@@ -1,0 +1,13 @@
+import { openTab, pressButton } from './interactions';
+
+/** Opens the Dashboard or the Curator Queue of an app that was launched with a `role`. */
+export async function openSignedInArea() {
+  await openTab('Settings');
+  await pressButton(/My restaurants|Curator queue/);
+}
+
+/** @param {'Profile' | 'Menu' | 'Questions' | 'Tables' | 'Feedback'} tileLabel */
+export async function openRestaurantTile(restaurantName, tileLabel) {
+  await openSignedInArea();
+  await pressButton(`${tileLabel}: ${restaurantName}`);
+}
