@@ -48,6 +48,12 @@ pub enum ApiError {
     ImageTooLarge { max_megapixels: usize },
     #[error("the request body exceeds {max_bytes} bytes")]
     PayloadTooLarge { max_bytes: usize },
+    #[error("the unpacked file exceeds {max_bytes} bytes")]
+    UnpackedFileTooLarge { max_bytes: usize },
+    #[error("the file is neither XLSX nor CSV: {0}")]
+    UnreadableFile(String),
+    #[error("no row of the file titles both a name column and a price column")]
+    HeaderNotFound,
     #[error("Content-Type must be application/json")]
     UnsupportedMediaType,
     #[error("{}", .0.iter().map(FieldError::to_string).collect::<Vec<_>>().join("; "))]
@@ -94,6 +100,11 @@ impl ApiError {
             Self::HeifNotSupported => (StatusCode::UNSUPPORTED_MEDIA_TYPE, "heif_not_supported"),
             Self::ImageTooLarge { .. } => (StatusCode::PAYLOAD_TOO_LARGE, "image_too_large"),
             Self::PayloadTooLarge { .. } => (StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large"),
+            Self::UnpackedFileTooLarge { .. } => {
+                (StatusCode::PAYLOAD_TOO_LARGE, "payload_too_large")
+            }
+            Self::UnreadableFile(_) => (StatusCode::UNPROCESSABLE_ENTITY, "unreadable_file"),
+            Self::HeaderNotFound => (StatusCode::UNPROCESSABLE_ENTITY, "header_not_found"),
             Self::UnsupportedMediaType => {
                 (StatusCode::UNSUPPORTED_MEDIA_TYPE, "unsupported_media_type")
             }

@@ -24,7 +24,9 @@ fn build_api_routes() -> ApiRouter {
         .merge(crate::app_links::build_routes())
         .merge(crate::auth::build_routes())
         .merge(crate::events::build_routes())
+        .merge(crate::exports::build_routes())
         .merge(crate::health::build_routes())
+        .merge(crate::menu_import::build_routes())
         .merge(crate::menus::build_routes())
         .merge(crate::photos::build_routes())
         .merge(crate::questionnaires::build_routes())
@@ -32,6 +34,7 @@ fn build_api_routes() -> ApiRouter {
         .merge(crate::restaurants::build_routes())
         .merge(crate::reviews::build_routes())
         .merge(crate::table_codes::build_routes())
+        .merge(crate::web_menu::build_routes())
 }
 
 pub fn build_openapi() -> OpenApi {

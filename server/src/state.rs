@@ -11,6 +11,8 @@ use crate::mail::{MailQueue, MailTransport};
 use crate::photos::PhotoStore;
 use crate::rate_limits::RateLimits;
 use crate::response_cache::ResponseCache;
+use crate::search::index_outdated_restaurants;
+use crate::worker_pool::WorkerPool;
 
 pub type SharedState = Arc<AppState>;
 
@@ -24,6 +26,7 @@ pub struct AppState {
     pub photo_store: PhotoStore,
     pub response_cache: ResponseCache,
     pub rate_limits: RateLimits,
+    pub spreadsheet_workers: WorkerPool,
 }
 
 impl AppState {
@@ -32,8 +35,10 @@ impl AppState {
         clock: Arc<dyn Clock>,
         mail_transport: Arc<dyn MailTransport>,
     ) -> anyhow::Result<Arc<Self>> {
+        let database = Database::open(&config.data_directory).await?;
+        index_outdated_restaurants(&database).await?;
         Ok(Arc::new(Self {
-            database: Database::open(&config.data_directory).await?,
+            database,
             events: EventHub::new(&config),
             mail_queue: MailQueue::new(mail_transport),
             password_hasher: PasswordHasher::new(config.bcrypt_cost),
@@ -41,6 +46,7 @@ impl AppState {
             clock,
             photo_store: PhotoStore::open(&config.data_directory)?,
             response_cache: ResponseCache::default(),
+            spreadsheet_workers: WorkerPool::new(1),
             config,
         }))
     }

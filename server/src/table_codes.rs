@@ -32,7 +32,7 @@ use crate::validation::{
     trim_text, trim_texts,
 };
 
-const TOKEN_LENGTH: usize = 8;
+pub const TOKEN_LENGTH: usize = 8;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()

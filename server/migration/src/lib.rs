@@ -16,6 +16,10 @@ impl MigratorTrait for Migrator {
                 name: "0002_insert_reference_data",
                 sql: include_str!("../sql/0002_insert_reference_data.sql"),
             }),
+            Box::new(SqlMigration {
+                name: "0003_create_search_index",
+                sql: include_str!("../sql/0003_create_search_index.sql"),
+            }),
         ]
     }
 }

@@ -4,10 +4,12 @@ mod items;
 mod order;
 mod queries;
 mod sections;
+mod unit_labels;
 
 use utoipa_axum::routes;
 
-pub use self::queries::{MenuSection, load_menu, load_menus, select_items};
+pub use self::queries::{MenuItem, MenuSection, load_menu, load_menus, select_items};
+pub use self::unit_labels::get_unit_label;
 use crate::router::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {

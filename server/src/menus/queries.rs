@@ -31,7 +31,7 @@ impl MenuSection {
     }
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Default, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct MenuItem {
     pub id: Uuid,

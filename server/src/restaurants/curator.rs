@@ -3,7 +3,6 @@
 use axum::Json;
 use axum::extract::State;
 use garde::Validate;
-use sea_orm::sea_query::Expr;
 use sea_orm::{
     ColumnTrait, ConnectionTrait, EntityTrait, Order, PaginatorTrait, QueryFilter, QueryTrait,
 };
@@ -21,6 +20,7 @@ use crate::extract::{PathId, ValidQuery};
 use crate::limits::SEARCH_TEXT_MAX_LENGTH;
 use crate::menus::{MenuSection, load_menu};
 use crate::pagination::{CountedPage, Keyset, PageQuery};
+use crate::search::build_profile_condition;
 use crate::state::SharedState;
 use crate::validation::{check_length, trim_optional_text};
 
@@ -58,7 +58,7 @@ pub struct CuratorRestaurantDetail {
 pub struct CuratorRestaurantFilter {
     #[garde(skip)]
     status: Option<RestaurantStatus>,
-    /// Text to find in the name.
+    /// Words to find in the name, category and district, in any script.
     #[serde(default, deserialize_with = "trim_optional_text")]
     #[garde(inner(custom(check_length(0, SEARCH_TEXT_MAX_LENGTH))))]
     q: Option<String>,
@@ -86,10 +86,7 @@ pub async fn list_curator_restaurants(
             query.filter(Column::Status.eq(status))
         })
         .apply_if(filter.q, |query, text| {
-            query.filter(Expr::cust_with_values(
-                "instr(lower(name), lower(?))",
-                [text],
-            ))
+            query.filter(build_profile_condition(&text))
         });
     let snapshot = state.database.begin_read().await?;
     let total_count = query.clone().count(&snapshot).await?;

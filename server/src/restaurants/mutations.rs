@@ -12,6 +12,7 @@ use crate::entities::{restaurant, restaurant_tombstone};
 use crate::error::ApiResult;
 use crate::notifications::Notifications;
 use crate::photos::{attach_used_photos, delete_restaurant_photos};
+use crate::search::index_restaurant;
 use crate::state::AppState;
 
 /// The typical JSON size of a profile with its hours and questionnaire.
@@ -46,6 +47,7 @@ pub async fn commit_change(
     let is_manager_edit = is_content_edit || kind == ChangeKind::Questionnaire;
     if is_content_edit {
         refresh_content_totals(&transaction, &mut restaurant).await?;
+        index_restaurant(&transaction, &restaurant).await?;
     }
     if is_manager_edit {
         restaurant.revision += 1;

@@ -1,0 +1,148 @@
+//! Finds the header row and the column of each field.
+
+use super::file::{Cell, Row};
+use super::price::CURRENCY_WORDS;
+use super::row_error::Field;
+use super::vocabulary::Vocabulary;
+use super::weight::{Unit, find_unit};
+use crate::search::text::normalize_words;
+
+/// At most this many non-empty rows stand above the header.
+const HEADER_MAX_INDEX: usize = 50;
+const TITLE_MAX_LENGTH: usize = 80;
+
+/// The first field that a title names wins: "Category name" is a section and "Unit price" a price.
+static FIELD_WORDS: [(Field, Vocabulary); 6] = [
+    (
+        Field::Price,
+        Vocabulary::new(
+            "price prices цена цены стоимость narx narxi narxlar narxlari baha bahası nırq nırqı",
+        ),
+    ),
+    (
+        Field::Section,
+        Vocabulary::new(
+            "section category group раздел раздела категория категории группа группы \
+             boʻlim boʻlimi turkum turkumi toifa toifasi guruh kategoriyasi",
+        ),
+    ),
+    (
+        Field::Description,
+        Vocabulary::new(
+            "description ingredients описание состав tavsif tavsifi taʼrif taʼrifi tarkib tarkibi \
+             sıpatlama sıpatlaması quramı",
+        ),
+    ),
+    (
+        Field::Unit,
+        Vocabulary::new("unit units ед изм единица единицы измерения birlik birligi"),
+    ),
+    (
+        Field::Weight,
+        Vocabulary::new(
+            "weight volume portion вес выход объем объём масса граммовка порция vazn vazni ogʻirlik \
+             ogʻirligi hajm hajmi salmaq salmaǵı awırlıǵı kólem kólemi",
+        ),
+    ),
+    (
+        Field::Name,
+        Vocabulary::new("name title название наименование nom nomi nomlanishi atı atama ataması"),
+    ),
+];
+
+/// These title the name column too, but lose to a column that is titled "Name".
+static DISH_WORDS: Vocabulary = Vocabulary::new(
+    "item dish product блюдо блюда товар позиция taom taomlar ovqat mahsulot taǵam taǵamlar",
+);
+
+pub struct Column {
+    pub index: usize,
+    /// The unit in a title such as "Weight, g".
+    pub unit: Option<Unit>,
+    field: Field,
+    /// The number of other words in the title. "Price" has none, and so wins over "Cost price".
+    qualifier_count: usize,
+}
+
+pub struct Header {
+    columns: Vec<Column>,
+}
+
+impl Header {
+    pub fn get_columns(&self, field: Field) -> impl Iterator<Item = &Column> {
+        let columns = self.columns.iter();
+        columns.filter(move |column| column.field == field)
+    }
+
+    pub fn has_column(&self, field: Field) -> bool {
+        self.get_columns(field).next().is_some()
+    }
+
+    /// Returns the row's non-empty cells for `field`. Equally good titles give it several columns.
+    pub fn get_cells<'a>(
+        &'a self,
+        row: &'a Row,
+        field: Field,
+    ) -> impl Iterator<Item = (&'a Cell, &'a Column)> {
+        self.get_columns(field).filter_map(|column| {
+            let mut cells = row.cells.iter();
+            let cell = cells.find(|cell| cell.column_index == column.index)?;
+            Some((cell, column))
+        })
+    }
+
+    pub fn get_text<'a>(&'a self, row: &'a Row, field: Field) -> Option<&'a str> {
+        let (cell, _) = self.get_cells(row, field).next()?;
+        Some(&cell.text)
+    }
+}
+
+/// Returns the first row that titles a name column and a price column, with its index in `rows`.
+pub fn find_header(rows: &[Row]) -> Option<(usize, Header)> {
+    let headers = rows.iter().map(parse_header);
+    headers
+        .take(HEADER_MAX_INDEX + 1)
+        .enumerate()
+        .find(|(_, header)| header.has_column(Field::Name) && header.has_column(Field::Price))
+}
+
+fn parse_header(row: &Row) -> Header {
+    let mut candidates: Vec<Column> = row.cells.iter().filter_map(parse_title).collect();
+    candidates.sort_by_key(|column| column.qualifier_count);
+    let mut header = Header {
+        columns: Vec::new(),
+    };
+    for candidate in candidates {
+        let best_column = header.get_columns(candidate.field).next();
+        if best_column.is_none_or(|best| best.qualifier_count == candidate.qualifier_count) {
+            header.columns.push(candidate);
+        }
+    }
+    header
+}
+
+fn parse_title(cell: &Cell) -> Option<Column> {
+    if cell.text.chars().count() > TITLE_MAX_LENGTH {
+        return None;
+    }
+    let words = normalize_words(&cell.text);
+    let field = match FIELD_WORDS
+        .iter()
+        .find(|(_, list)| list.contains_any(&words))
+    {
+        Some((field, _)) => *field,
+        None if DISH_WORDS.contains_any(&words) => Field::Name,
+        None => return None,
+    };
+    let is_qualifier = |word: &&String| {
+        !FIELD_WORDS.iter().any(|(_, list)| list.contains(word))
+            && !CURRENCY_WORDS.contains(word)
+            && find_unit(std::slice::from_ref(word)).is_none()
+    };
+    Some(Column {
+        index: cell.column_index,
+        unit: find_unit(&words),
+        field,
+        qualifier_count: words.iter().filter(is_qualifier).count(),
+    })
+}

@@ -1,0 +1,188 @@
+//! The server's side of the search rules in docs/search.md. utils/searchText.js is the app's.
+
+use std::cmp::Reverse;
+use std::collections::{BTreeMap, HashMap};
+use std::sync::LazyLock;
+
+use serde::Deserialize;
+
+static RULES: LazyLock<Rules> = LazyLock::new(|| {
+    let file = serde_json::from_str(include_str!("../../rules/search.json"));
+    Rules::from_file(file.expect("rules/search.json is invalid"))
+});
+
+static SYNONYM_GROUPS: LazyLock<Vec<Vec<String>>> = LazyLock::new(|| {
+    let groups = RULES.synonyms.iter();
+    groups
+        .map(|group| list_readings(&group.join(" ")))
+        .collect()
+});
+
+#[derive(Deserialize)]
+struct RulesFile {
+    version: i32,
+    letters: BTreeMap<String, String>,
+    sounds: BTreeMap<String, Vec<String>>,
+    synonyms: Vec<Vec<String>>,
+}
+
+struct Rules {
+    version: i32,
+    latin_by_letter: HashMap<char, String>,
+    /// Each spelling with its sounds, longest spelling first.
+    sounds: Vec<(String, Vec<String>)>,
+    synonyms: Vec<Vec<String>>,
+}
+
+impl Rules {
+    fn from_file(file: RulesFile) -> Self {
+        let mut latin_by_letter = HashMap::new();
+        for (latin, letters) in file.letters {
+            latin_by_letter.extend(letters.chars().map(|letter| (letter, latin.clone())));
+        }
+        let mut sounds = Vec::from_iter(file.sounds);
+        sounds.sort_by_key(|(spelling, _)| Reverse(spelling.len()));
+        Self {
+            version: file.version,
+            latin_by_letter,
+            sounds,
+            synonyms: file.synonyms,
+        }
+    }
+}
+
+/// A stored search key is valid only for the version that created it.
+pub fn get_rules_version() -> i32 {
+    RULES.version
+}
+
+/// Returns the readings of the text's words, with a space on each side of each.
+/// Concatenating two keys gives a key for both texts.
+pub fn create_search_key(text: &str) -> String {
+    format!(" {} ", list_readings(text).join(" "))
+}
+
+/// Returns one reading per word, which is the same in Latin and in Cyrillic.
+pub fn normalize_words(text: &str) -> Vec<String> {
+    let words = split_words(text);
+    words.iter().map(|word| read_word(word, None)).collect()
+}
+
+/// One word of a query.
+#[derive(Debug, PartialEq)]
+pub struct Term {
+    /// The term matches a reading that starts with one of these.
+    pub prefixes: Vec<String>,
+    /// The term matches a reading that equals one of these.
+    pub synonyms: Vec<String>,
+    key_substrings: Vec<String>,
+}
+
+impl Term {
+    fn from_word(word: &str) -> Self {
+        let readings = get_readings(word);
+        let mut prefixes = readings.clone();
+        prefixes.extend(get_completions(word).flat_map(|completion| get_readings(&completion)));
+        prefixes.sort();
+        prefixes.dedup_by(|longer, shorter| longer.starts_with(shorter.as_str()));
+
+        let synonyms: Vec<String> = SYNONYM_GROUPS
+            .iter()
+            .filter(|group| readings.iter().any(|reading| group.contains(reading)))
+            .flatten()
+            .filter(|synonym| !prefixes.iter().any(|prefix| synonym.starts_with(prefix)))
+            .cloned()
+            .collect();
+
+        let key_substrings = prefixes
+            .iter()
+            .map(|prefix| format!(" {prefix}"))
+            .chain(synonyms.iter().map(|synonym| format!(" {synonym} ")))
+            .collect();
+        Self {
+            prefixes,
+            synonyms,
+            key_substrings,
+        }
+    }
+
+    pub fn matches_key(&self, search_key: &str) -> bool {
+        let mut substrings = self.key_substrings.iter();
+        substrings.any(|substring| search_key.contains(substring))
+    }
+}
+
+/// Returns one term per word of `query`. Punctuation only separates words.
+pub fn parse_terms(query: &str) -> Vec<Term> {
+    let mut words = split_words(query);
+    words.sort();
+    words.dedup();
+    words.iter().map(|word| Term::from_word(word)).collect()
+}
+
+fn split_words(text: &str) -> Vec<String> {
+    let mut latin_text = String::with_capacity(text.len());
+    for character in text.to_lowercase().chars() {
+        match RULES.latin_by_letter.get(&character) {
+            Some(latin) => latin_text.push_str(latin),
+            None => latin_text.push(character),
+        }
+    }
+    latin_text
+        .split(|character: char| !character.is_alphanumeric() && character != '\'')
+        .filter(|word| !read_word(word, None).is_empty())
+        .map(str::to_owned)
+        .collect()
+}
+
+/// Reads every spelling as its first sound, except the `(spelling, sound)` of `variation`.
+fn read_word(word: &str, variation: Option<(&str, &str)>) -> String {
+    let mut letters = Vec::with_capacity(word.len());
+    let mut remainder = word;
+    while let Some(letter) = remainder.chars().next() {
+        let mut rules = RULES.sounds.iter();
+        if let Some((spelling, sounds)) = rules.find(|rule| remainder.starts_with(&rule.0)) {
+            let sound = match variation {
+                Some((varied_spelling, sound)) if varied_spelling == spelling => sound,
+                _ => &sounds[0],
+            };
+            letters.extend(sound.chars());
+            remainder = &remainder[spelling.len()..];
+        } else {
+            letters.push(letter);
+            remainder = &remainder[letter.len_utf8()..];
+        }
+    }
+    letters.dedup_by(|next, previous| next == previous && next.is_ascii_lowercase());
+    letters.into_iter().collect()
+}
+
+/// Returns the word's main reading, and one more for each other sound of an ambiguous spelling.
+fn get_readings(word: &str) -> Vec<String> {
+    let mut readings = vec![read_word(word, None)];
+    for (spelling, sounds) in &RULES.sounds {
+        if sounds.len() > 1 && word.contains(spelling) {
+            let other_sounds = sounds[1..].iter();
+            readings.extend(other_sounds.map(|sound| read_word(word, Some((spelling, sound)))));
+        }
+    }
+    readings
+}
+
+fn list_readings(text: &str) -> Vec<String> {
+    let words = split_words(text);
+    words.iter().flat_map(|word| get_readings(word)).collect()
+}
+
+/// Completes each spelling that the word may end in the middle of: "buk" gives "bukh".
+fn get_completions(word: &str) -> impl Iterator<Item = String> {
+    RULES
+        .sounds
+        .iter()
+        .flat_map(|(spelling, _)| {
+            let boundaries = spelling.char_indices().skip(1);
+            boundaries.map(|(index, _)| spelling.split_at(index))
+        })
+        .filter(move |(typed, _)| word.ends_with(typed))
+        .map(move |(_, untyped)| format!("{word}{untyped}"))
+}
