@@ -179,6 +179,7 @@ CREATE TABLE reviews (
     comment          TEXT
 );
 CREATE INDEX reviews_by_restaurant ON reviews (restaurant_id, created_at, id);
+CREATE INDEX reviews_by_restaurant_and_status ON reviews (restaurant_id, status, created_at, id);
 CREATE INDEX reviews_by_device ON reviews (device_uid, restaurant_id, created_at);
 CREATE INDEX reviews_by_status ON reviews (status, created_at, id);
 CREATE INDEX reviews_by_table ON reviews (table_id, created_at, id) WHERE table_id IS NOT NULL;

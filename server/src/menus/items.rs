@@ -37,8 +37,8 @@ pub struct ItemRequest {
     #[serde(default, deserialize_with = "trim_optional_text")]
     #[garde(inner(custom(check_length(0, ITEM_DESCRIPTION_MAX_LENGTH))))]
     description: Option<String>,
-    #[garde(custom(check_range(0, PRICE_MAX_UZS)))]
-    price_uzs: i32,
+    #[garde(custom(check_price))]
+    price_uzs: i64,
     /// Greater than 0.
     #[garde(inner(custom(check_weight)))]
     weight: Option<f64>,
@@ -67,7 +67,7 @@ impl ItemRequest {
             section_id,
             position,
             name: self.name,
-            price_uzs: self.price_uzs,
+            price_uzs: self.price_uzs as i32,
             available: self.available,
             weight: self.weight,
             unit: self.unit,
@@ -76,6 +76,11 @@ impl ItemRequest {
         };
         item.into_active_model().reset_all()
     }
+}
+
+/// Takes 64 bits, so that a price with a few zeros too many is `too_large` and not `invalid`.
+fn check_price(price: &i64, (): &()) -> garde::Result {
+    check_range(0, PRICE_MAX_UZS)(&(*price as f64), &())
 }
 
 fn check_weight(weight: &f64, (): &()) -> garde::Result {

@@ -1,6 +1,6 @@
 //! Turns an upload into upright sRGB JPEG files without metadata.
 
-use std::io::{BufRead, Seek};
+use std::io::Cursor;
 
 use image::codecs::jpeg::JpegEncoder;
 use image::imageops::FilterType;
@@ -56,28 +56,38 @@ impl PhotoSize {
     }
 }
 
-/// Returns the JPEG file of every size. An image is never enlarged.
-pub fn encode_sizes(upload: impl BufRead + Seek) -> ApiResult<Vec<(PhotoSize, Vec<u8>)>> {
-    let mut image = decode_upload(upload)?;
-    let mut files = Vec::new();
-    for size in [PhotoSize::Large, PhotoSize::Medium, PhotoSize::Small] {
-        image = shrink_image(image, size.get_max_side());
-        let mut jpeg = Vec::new();
-        image
-            .write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, JPEG_QUALITY))
-            .map_err(anyhow::Error::from)?;
-        files.push((size, jpeg));
-    }
-    Ok(files)
+/// The contents of a photo's JPEG files.
+pub struct PhotoFiles {
+    pub small: Vec<u8>,
+    pub medium: Vec<u8>,
+    pub large: Vec<u8>,
+}
+
+/// Encodes `upload` in every size. An image is never enlarged.
+pub fn encode_sizes(upload: &[u8]) -> ApiResult<PhotoFiles> {
+    let large = decode_upload(upload)?;
+    let medium = shrink_image(large.clone(), PhotoSize::Medium.get_max_side());
+    let small = shrink_image(medium.clone(), PhotoSize::Small.get_max_side());
+    Ok(PhotoFiles {
+        small: encode_jpeg(&small)?,
+        medium: encode_jpeg(&medium)?,
+        large: encode_jpeg(&large)?,
+    })
+}
+
+fn encode_jpeg(image: &DynamicImage) -> anyhow::Result<Vec<u8>> {
+    let mut jpeg = Vec::new();
+    image.write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, JPEG_QUALITY))?;
+    Ok(jpeg)
 }
 
 /// Returns an upright, opaque sRGB image that fits the large size.
-fn decode_upload(mut upload: impl BufRead + Seek) -> ApiResult<DynamicImage> {
-    let signature = upload.fill_buf()?.get(4..12);
+fn decode_upload(upload: &[u8]) -> ApiResult<DynamicImage> {
+    let signature = upload.get(4..12);
     if signature.is_some_and(|bytes| HEIF_SIGNATURES.contains(&bytes)) {
         return Err(ApiError::HeifNotSupported);
     }
-    let reader = ImageReader::new(upload).with_guessed_format()?;
+    let reader = ImageReader::new(Cursor::new(upload)).with_guessed_format()?;
     let mut decoder = reader.into_decoder().map_err(convert_decoding_error)?;
     let (width, height) = decoder.dimensions();
     let pixel_count = u64::from(width) * u64::from(height);

@@ -1,13 +1,13 @@
 //! The photo files: one directory per photo, with one file per size.
 
-use std::fs::{self, File};
-use std::io::{self, BufReader, Write};
 use std::path::{Path, PathBuf};
+use std::{fs, io};
 
 use anyhow::Context;
+use axum::body::Bytes;
 use uuid::Uuid;
 
-use super::processing::{PhotoSize, encode_sizes};
+use super::processing::{PhotoFiles, PhotoSize, encode_sizes};
 use crate::error::ApiResult;
 use crate::worker_pool::WorkerPool;
 
@@ -51,23 +51,27 @@ impl PhotoStore {
         self.get_directory(id).join(size.get_file_name())
     }
 
-    /// Creates an unnamed file on the data volume, since the system's temporary directory may be RAM.
-    pub(super) fn create_temporary_file(&self) -> io::Result<File> {
-        tempfile::tempfile_in(&self.directory)
+    pub(super) async fn encode_upload(&self, upload: Bytes) -> ApiResult<PhotoFiles> {
+        self.workers.run_job(move || encode_sizes(&upload)).await?
     }
 
-    /// Writes every size of `upload` durably, and returns the small file's byte count.
-    pub(super) async fn save_files(&self, id: Uuid, upload: File) -> ApiResult<u64> {
-        let (root_directory, directory) = (self.directory.clone(), self.get_directory(id));
-        let job = move || {
-            let files = encode_sizes(BufReader::new(upload))?;
-            write_files(&root_directory, &directory, &files).inspect_err(|_| {
-                // The write error is the one to report, whether or not the removal succeeds.
-                fs::remove_dir_all(&directory).ok();
-            })?;
-            Ok(fs::metadata(directory.join(PhotoSize::Small.get_file_name()))?.len())
-        };
-        self.workers.run_job(job).await?
+    /// Returns when the files would survive a power cut.
+    pub(super) async fn write_files(&self, id: Uuid, files: &PhotoFiles) -> io::Result<()> {
+        let directory = self.get_directory(id);
+        tokio::fs::create_dir(&directory).await?;
+        let files_by_size = [
+            (PhotoSize::Small, &files.small),
+            (PhotoSize::Medium, &files.medium),
+            (PhotoSize::Large, &files.large),
+        ];
+        for (size, jpeg) in files_by_size {
+            let path = self.get_file_path(id, size);
+            tokio::fs::write(&path, jpeg).await?;
+            sync_path(&path).await?;
+        }
+        // A new directory entry is durable only after its parent is synced.
+        sync_path(&directory).await?;
+        sync_path(&self.directory).await
     }
 
     fn get_directory(&self, id: Uuid) -> PathBuf {
@@ -75,18 +79,6 @@ impl PhotoStore {
     }
 }
 
-fn write_files(
-    root_directory: &Path,
-    directory: &Path,
-    files: &[(PhotoSize, Vec<u8>)],
-) -> io::Result<()> {
-    fs::create_dir(directory)?;
-    for (size, jpeg) in files {
-        let mut file = File::create_new(directory.join(size.get_file_name()))?;
-        file.write_all(jpeg)?;
-        file.sync_all()?;
-    }
-    // A new directory entry survives a power cut only after its parent is synced.
-    File::open(directory)?.sync_all()?;
-    File::open(root_directory)?.sync_all()
+async fn sync_path(path: &Path) -> io::Result<()> {
+    tokio::fs::File::open(path).await?.sync_all().await
 }

@@ -68,3 +68,49 @@ fn measure_distance((start, end): (Point, Point), point: Point) -> f64 {
     let fraction = projection.clamp(0.0, 1.0);
     (offset.0 - fraction * edge.0).hypot(offset.1 - fraction * edge.1)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn border_towns_are_inside() {
+        let towns = [
+            ("Termez", 37.22, 67.28),
+            ("Khiva", 41.38, 60.36),
+            ("Andijan", 40.78, 72.34),
+            ("Sokh", 39.96, 71.13),
+            ("Shohimardon", 39.98, 71.81),
+            ("Khanabad", 40.80, 73.00),
+            ("Quvasoy", 40.30, 71.98),
+            ("Bekabad", 40.22, 69.27),
+            ("Sariosiyo", 38.41, 67.96),
+            ("Khojeli", 42.41, 59.45),
+            ("Muynak", 43.77, 59.02),
+            ("Chimgan", 41.55, 70.02),
+        ];
+        for (name, lat, lng) in towns {
+            assert!(is_in_uzbekistan(lat, lng), "{name}");
+        }
+    }
+
+    #[test]
+    fn cities_of_neighbouring_countries_are_outside() {
+        let cities = [
+            ("Dushanbe", 38.56, 68.78),
+            ("Khujand", 40.28, 69.62),
+            ("Shymkent", 42.32, 69.59),
+            ("Ashgabat", 37.96, 58.33),
+            ("Bishkek", 42.87, 74.59),
+            ("Mazar-i-Sharif", 36.71, 67.11),
+        ];
+        for (name, lat, lng) in cities {
+            assert!(!is_in_uzbekistan(lat, lng), "{name}");
+        }
+    }
+
+    #[test]
+    fn swapped_coordinates_are_outside() {
+        assert!(!is_in_uzbekistan(69.28, 41.31));
+    }
+}

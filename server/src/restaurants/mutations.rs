@@ -18,7 +18,7 @@ use crate::state::AppState;
 /// The typical JSON size of a profile with its hours and questionnaire.
 const PROFILE_ESTIMATED_BYTES: i64 = 2_000;
 /// The JSON size of a menu item without its name and description.
-const ITEM_OVERHEAD_BYTES: i64 = 180;
+const ITEM_OVERHEAD_BYTES: i64 = 170;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum ChangeKind {

@@ -43,3 +43,71 @@ pub fn adjust_rating(restaurant: &restaurant::Model, stars: i32, count: i32) -> 
         ..restaurant.clone()
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::array::uniform5;
+    use proptest::prelude::*;
+    use proptest::test_runner::RngSeed;
+
+    use super::*;
+
+    /// Small counts reach the rounding boundaries; large ones would overflow 32-bit sums.
+    fn generate_counts() -> impl Strategy<Value = [i32; 5]> {
+        prop_oneof![uniform5(0..12), uniform5(0..400_000_000)]
+            .prop_filter("at least one rating", |counts| *counts != [0; 5])
+    }
+
+    proptest! {
+        #![proptest_config(ProptestConfig {
+            rng_seed: RngSeed::Fixed(1),
+            failure_persistence: None,
+            ..ProptestConfig::default()
+        })]
+
+        #[test]
+        fn average_is_the_nearest_tenth_with_ties_rounded_up(counts in generate_counts()) {
+            let tenths = i64::from(RatingDistribution(counts).get_average_tenths().unwrap());
+
+            let [one, two, three, four, five] = counts.map(i64::from);
+            let rating_count = one + two + three + four + five;
+            let star_sum = one + 2 * two + 3 * three + 4 * four + 5 * five;
+            let doubled_error = 2 * (tenths * rating_count - 10 * star_sum);
+            prop_assert!(-rating_count < doubled_error && doubled_error <= rating_count);
+        }
+
+        #[test]
+        fn five_stars_never_lower_the_average(counts in generate_counts()) {
+            let mut distribution = RatingDistribution(counts);
+            let previous_average = distribution.get_average();
+
+            distribution.add_ratings(5, 1);
+
+            prop_assert!(distribution.get_average() >= previous_average);
+        }
+
+        #[test]
+        fn removing_every_rating_restores_the_unrated_row(
+            ratings in prop::collection::vec(1..=5, 1..50),
+        ) {
+            let mut row = restaurant::Model::default();
+
+            for count in [1, -1] {
+                for &stars in &ratings {
+                    row = adjust_rating(&row, stars, count);
+                }
+            }
+
+            prop_assert_eq!(row, restaurant::Model::default());
+        }
+    }
+
+    #[test]
+    fn tie_that_binary_fractions_cannot_hold_rounds_up() {
+        // 87 / 20 = 4.35, whose nearest f64 lies below the tie.
+        assert_eq!(
+            RatingDistribution([0, 0, 0, 13, 7]).get_average(),
+            Some(4.4)
+        );
+    }
+}

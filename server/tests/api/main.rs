@@ -1,16 +1,34 @@
 //! Tests of the HTTP API. They share one binary, because each test binary links the whole server.
 
 mod app_links;
+mod catalog_changes;
+mod city_download;
+mod curator_restaurants;
 mod errors;
 mod event_socket;
+mod feedback;
 mod login;
 mod mail;
 mod mailed_codes;
+mod menus;
+mod ownership;
 mod password_reset;
+mod photo_attachments;
+mod photo_files;
 mod process;
+mod public_restaurants;
+mod query_plans;
+mod questionnaires;
 mod rate_limits;
 mod reference;
 mod registration;
+mod response_cache;
+mod restaurant_profiles;
+mod restaurant_status;
+mod review_answers;
+mod review_moderation;
+mod reviews;
 mod sessions;
 mod settings;
 mod support;
+mod table_codes;

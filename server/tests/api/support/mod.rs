@@ -1,10 +1,12 @@
 mod accounts;
 mod assertions;
+mod bulk_rows;
 mod clock;
 mod event_client;
 mod json;
 mod mail;
 mod photos;
+mod query_log;
 mod restaurants;
 mod test_app;
 

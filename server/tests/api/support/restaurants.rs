@@ -41,7 +41,7 @@ pub struct TestRestaurant<'app> {
     pub id: String,
     pub manager: TestUser,
     pub curator: TestUser,
-    app: &'app TestApp,
+    pub app: &'app TestApp,
 }
 
 impl TestApp {
@@ -65,6 +65,22 @@ impl TestApp {
     pub async fn create_approved_restaurant(&self, overrides: Value) -> TestRestaurant<'_> {
         let restaurant = self.create_pending_restaurant(overrides).await;
         restaurant.apply_decision("approve").await;
+        restaurant
+    }
+
+    pub async fn create_restaurant_with_status(&self, status: &str) -> TestRestaurant<'_> {
+        let actions: &[&str] = match status {
+            "draft" => return self.create_draft(json!({})).await,
+            "pending" => &[],
+            "rejected" => &["reject"],
+            "approved" => &["approve"],
+            "hidden" => &["approve", "hide"],
+            _ => panic!("unknown status {status}"),
+        };
+        let restaurant = self.create_pending_restaurant(json!({})).await;
+        for action in actions {
+            restaurant.apply_decision(action).await;
+        }
         restaurant
     }
 }
@@ -101,6 +117,21 @@ impl TestRestaurant<'_> {
 
     pub fn put_profile(&self, overrides: Value) -> TestRequest {
         self.put_as_manager("").json(&build_profile(overrides))
+    }
+
+    pub fn post_item(&self, section_id: &str, overrides: Value) -> TestRequest {
+        let path = format!("/manager/sections/{section_id}/items");
+        self.manager.client.post(&path).json(&build_item(overrides))
+    }
+
+    pub fn post_tables(&self, labels: Value) -> TestRequest {
+        self.post_as_manager("/tables")
+            .json(&json!({ "labels": labels }))
+    }
+
+    pub fn post_questionnaire(&self, questions: &[Value]) -> TestRequest {
+        self.post_as_manager("/questionnaires")
+            .json(&json!({ "questions": questions }))
     }
 
     /// Posts a five-star review from a new device.
@@ -159,22 +190,16 @@ impl TestRestaurant<'_> {
     }
 
     pub async fn create_item(&self, section_id: &str, overrides: Value) -> String {
-        let request = self
-            .manager
-            .client
-            .post(&format!("/manager/sections/{section_id}/items"));
-        get_id(&read_json(request.json(&build_item(overrides))).await)
+        get_id(&read_json(self.post_item(section_id, overrides)).await)
     }
 
     /// Returns the whole table code, for its `id` and `token`.
     pub async fn create_table(&self, label: &str) -> Value {
-        let request = self.post_as_manager("/tables");
-        read_json(request.json(&json!({ "labels": [label] }))).await["items"][0].take()
+        read_json(self.post_tables(json!([label]))).await["items"][0].take()
     }
 
     pub async fn create_questionnaire(&self, questions: &[Value]) -> String {
-        let request = self.post_as_manager("/questionnaires");
-        get_id(&read_json(request.json(&json!({ "questions": questions }))).await)
+        get_id(&read_json(self.post_questionnaire(questions)).await)
     }
 
     pub async fn activate_questionnaire(&self, id: &str) {

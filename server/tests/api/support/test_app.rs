@@ -19,6 +19,7 @@ use uuid::Uuid;
 
 use super::clock::TestClock;
 use super::mail::MemoryMailTransport;
+use super::query_log::QueryLog;
 
 pub const PASSWORD: &str = "correct horse";
 const BCRYPT_MIN_COST: u32 = 4;
@@ -45,6 +46,7 @@ pub struct TestApp {
     pub clock: Arc<TestClock>,
     pub state: SharedState,
     pub router: Router,
+    pub query_log: QueryLog,
     mail_transport: Arc<MemoryMailTransport>,
     _data_directory: TempDir,
 }
@@ -74,9 +76,10 @@ impl TestApp {
         };
         let clock = Arc::new(TestClock::new());
         let mail_transport = Arc::new(MemoryMailTransport::default());
-        let state = AppState::new(config, clock.clone(), mail_transport.clone())
+        let mut state = AppState::new(config, clock.clone(), mail_transport.clone())
             .await
             .unwrap();
+        let query_log = QueryLog::attach_to(&mut Arc::get_mut(&mut state).unwrap().database);
         let client_address = SocketAddr::from(([127, 0, 0, 1], 40000));
         let router = build_router(state.clone()).layer(MockConnectInfo(client_address));
         Self {
@@ -84,6 +87,7 @@ impl TestApp {
             clock,
             state,
             router,
+            query_log,
             mail_transport,
             _data_directory: data_directory,
         }
