@@ -23,6 +23,7 @@ module.exports = {
     },
   },
   plugins: [
+    './config/build/withAsyncStorageLimit',
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 128, backgroundColor: BRAND_COLOR },

@@ -7,10 +7,13 @@ function createStoreHook(storeName) {
   };
 }
 
+export const useCatalogStore = createStoreHook('catalogStore');
 export const useClockStore = createStoreHook('clockStore');
 export const useConfirmationStore = createStoreHook('confirmationStore');
 export const useConnectionStore = createStoreHook('connectionStore');
+export const useFavoriteStore = createStoreHook('favoriteStore');
 export const useLocationStore = createStoreHook('locationStore');
+export const useRestaurantStore = createStoreHook('restaurantStore');
 export const useSessionStore = createStoreHook('sessionStore');
 export const useSettingsStore = createStoreHook('settingsStore');
 export const useTableStore = createStoreHook('tableStore');

@@ -2,10 +2,15 @@
 // creates one, and no module keeps state of its own, so mounting App again equals a restart.
 import { createHttpClient } from '../config/httpClient';
 import { createQueryClient } from '../config/queryClient';
+import { createBoundedCache, createDurableStore } from '../services/boundedCache';
+import { createRestaurantCache } from '../services/restaurantCache';
+import { createCatalogStore, startCatalogSync } from './catalogStore';
 import { createClockStore, startMinuteTicks } from './clockStore';
 import { createConfirmationStore } from './confirmationStore';
 import { createConnectionStore, startConnectionMonitor } from './connectionStore';
+import { createFavoriteStore, startFavoriteCaching } from './favoriteStore';
 import { createLocationStore } from './locationStore';
+import { createRestaurantStore, startRestaurantSync } from './restaurantStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createTableStore } from './tableStore';
@@ -20,18 +25,31 @@ const STORE_FACTORIES = {
   locationStore: createLocationStore,
   settingsStore: createSettingsStore,
   sessionStore: createSessionStore,
+  catalogStore: createCatalogStore,
+  restaurantStore: createRestaurantStore,
+  favoriteStore: createFavoriteStore,
   tableStore: createTableStore,
 };
 
 /** Each task receives the loaded runtime and returns a function that stops it. */
-const BACKGROUND_TASKS = [startMinuteTicks, startConnectionMonitor];
+const BACKGROUND_TASKS = [
+  startMinuteTicks,
+  startConnectionMonitor,
+  startCatalogSync,
+  startRestaurantSync,
+  startFavoriteCaching,
+];
 
 export function createRuntime({ adapters, serverUrl }) {
+  const client = createHttpClient(serverUrl);
+  const boundedCache = createBoundedCache(adapters.keyValueStore);
   const runtime = {
     adapters,
     serverUrl,
-    client: createHttpClient(serverUrl),
+    client,
     queryClient: createQueryClient(),
+    durableStore: createDurableStore(adapters.keyValueStore, boundedCache),
+    restaurantCache: createRestaurantCache({ boundedCache, client, clock: adapters.clock }),
   };
   for (const [name, createStore] of Object.entries(STORE_FACTORIES)) {
     runtime[name] = createStore(runtime);

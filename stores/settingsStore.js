@@ -2,8 +2,8 @@ import { createStore } from 'zustand';
 import { createStoredValue } from '../services/storedValue';
 import { suggestLanguage } from '../utils/translation';
 
-export function createSettingsStore({ adapters, toastStore }) {
-  const storedSettings = createStoredValue(adapters.keyValueStore, 'settings');
+export function createSettingsStore({ adapters, durableStore, toastStore }) {
+  const storedSettings = createStoredValue(durableStore, 'settings');
 
   return createStore((set, get) => ({
     language: suggestLanguage(adapters.getLocales()),

@@ -1,0 +1,57 @@
+import { createCopy } from '../utils/restaurantCopies';
+import { fetchRestaurant, fetchReviewPage } from './api/publicRestaurants';
+import { createStoredValue } from './storedValue';
+
+const COPY_KEY_PREFIX = 'restaurant:';
+
+const getCopyKey = (restaurantId) => COPY_KEY_PREFIX + restaurantId;
+const getReviewsKey = (restaurantId) => `reviews:${restaurantId}`;
+const listKeys = (restaurantId) => [getCopyKey(restaurantId), getReviewsKey(restaurantId)];
+
+/** The copies and first review pages of opened restaurants, revalidated by ETag. */
+export function createRestaurantCache({ boundedCache, client, clock }) {
+  const readValue = (key) => createStoredValue(boundedCache, key).read();
+  const removeKeys = (keys) => Promise.all(keys.map(boundedCache.removeItem));
+
+  /** Resolves to `value` also when it cannot be stored, so that it still reaches the screen. */
+  async function writeValue(key, value) {
+    await createStoredValue(boundedCache, key)
+      .write(value)
+      .catch(() => {});
+    return value;
+  }
+
+  return {
+    readCopy: (restaurantId) => readValue(getCopyKey(restaurantId)),
+
+    /** Resolves to the server's current copy, and caches it. `knownCopy` may be `null`. */
+    async revalidateCopy(restaurantId, knownCopy) {
+      const response = await fetchRestaurant(client, restaurantId, knownCopy?.etag);
+      const copy = response
+        ? { ...createCopy(response.data, clock.now()), etag: response.etag }
+        : { ...knownCopy, fetchedAt: clock.now() };
+      return writeValue(getCopyKey(restaurantId), copy);
+    },
+
+    /** Resolves to `{items, nextCursor, fetchedAt}` or `null`. */
+    readReviews: (restaurantId) => readValue(getReviewsKey(restaurantId)),
+
+    async revalidateReviews(restaurantId) {
+      const key = getReviewsKey(restaurantId);
+      const cachedPage = await readValue(key);
+      const response = await fetchReviewPage(client, restaurantId, { etag: cachedPage?.etag });
+      const page = response ? { ...response.data, etag: response.etag } : cachedPage;
+      return writeValue(key, { ...page, fetchedAt: clock.now() });
+    },
+
+    async listRestaurantIds() {
+      return (await boundedCache.getAllKeys().catch(() => []))
+        .filter((key) => key.startsWith(COPY_KEY_PREFIX))
+        .map((key) => key.slice(COPY_KEY_PREFIX.length));
+    },
+
+    pinRestaurants: (restaurantIds) => boundedCache.setPinnedKeys(restaurantIds.flatMap(listKeys)),
+    removeRestaurant: (restaurantId) => removeKeys(listKeys(restaurantId)),
+    removeAllRestaurants: async () => removeKeys(await boundedCache.getAllKeys()),
+  };
+}
