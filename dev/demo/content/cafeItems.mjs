@@ -1,0 +1,103 @@
+/** Café food, desserts and drinks by key. Each language that a menu uses has `[name, description]`. */
+export const CAFE_ITEMS = {
+  paxlava: {
+    priceUzs: 26_000,
+    portion: [150, 'g'],
+    uz: ['Paxlava', 'Yongʻoq, pista va togʻ asali'],
+    ru: ['Пахлава', 'Грецкий орех, фисташки и горный мёд'],
+    kaa: ['Paxlava', 'Ǵoza, piste hám pal'],
+  },
+  halva: {
+    priceUzs: 18_000,
+    portion: [100, 'g'],
+    uz: ['Pistali holva', 'Sutli, qoʻlda tayyorlangan'],
+    ru: ['Халва с фисташками', 'Молочная, ручной работы'],
+  },
+  chakChak: {
+    priceUzs: 20_000,
+    portion: [120, 'g'],
+    uz: ['Chak-chak', 'Asal bilan'],
+    ru: ['Чак-чак', 'С мёдом'],
+  },
+  berryCake: {
+    priceUzs: 58_000,
+    portion: [280, 'g'],
+    uz: ['Rezavorli tort', 'Ikki kishilik: qaymoqli krem, qulupnay va malina'],
+    ru: ['Ягодный торт', 'Маленький, на двоих: сливочный крем, клубника и малина'],
+    kaa: ['Miyweli tort', 'Qaymaqlı krem, qulpınay hám malina'],
+  },
+  honeyCake: {
+    priceUzs: 32_000,
+    portion: [140, 'g'],
+    uz: ['Asalli tort', 'Sakkiz qavat, smetanali krem'],
+    ru: ['Медовик', 'Восемь коржей со сметанным кремом'],
+  },
+  croissant: {
+    priceUzs: 22_000,
+    portion: [80, 'g'],
+    uz: ['Kruassan', 'Sariyogʻli, har tong yopiladi'],
+    ru: ['Круассан', 'На сливочном масле, печём каждое утро'],
+    kaa: ['Kruassan', 'Sarı may menen'],
+  },
+  syrniki: {
+    priceUzs: 38_000,
+    portion: [3, 'pcs'],
+    ru: ['Сырники', 'Со сметаной и абрикосовым вареньем'],
+  },
+  cappuccino: {
+    priceUzs: 28_000,
+    portion: [250, 'ml'],
+    uz: ['Kapuchino', 'Ikki hissa espresso va sut'],
+    ru: ['Капучино', 'На двойном эспрессо'],
+    kaa: ['Kapuchino', 'Espresso hám sút'],
+  },
+  americano: {
+    priceUzs: 22_000,
+    portion: [200, 'ml'],
+    uz: ['Amerikano'],
+    ru: ['Американо'],
+    kaa: ['Amerikano'],
+  },
+  lemonade: {
+    priceUzs: 24_000,
+    portion: [400, 'ml'],
+    uz: ['Tarxunli limonad'],
+    ru: ['Лимонад с тархуном'],
+    kaa: ['Limonad'],
+  },
+  burger: {
+    priceUzs: 46_000,
+    portion: [320, 'g'],
+    uz: ['Chizburger', 'Mol goʻshtli kotlet, chedder, pomidor va fri'],
+    ru: ['Чизбургер', 'Говяжья котлета, чеддер, томат и картофель фри'],
+  },
+  lavash: {
+    priceUzs: 36_000,
+    portion: [330, 'g'],
+    uz: ['Lavash', 'Mol goʻshti, bodring va sarimsoqli sous'],
+    ru: ['Лаваш', 'Говядина, огурцы и чесночный соус'],
+  },
+  fries: {
+    priceUzs: 18_000,
+    portion: [150, 'g'],
+    uz: ['Fri kartoshkasi', 'Ketchup bilan'],
+    ru: ['Картофель фри', 'С кетчупом'],
+  },
+  pizza: {
+    priceUzs: 82_000,
+    portion: [480, 'g'],
+    uz: ['Pitsa', 'Motsarella, mol goʻshtli pepperoni va rayhon'],
+    ru: ['Пицца пепперони', 'Моцарелла, говяжья пепперони и базилик, из дровяной печи'],
+    kaa: ['Picca', 'Sır, kolbasa hám rayxan'],
+  },
+  pasta: {
+    priceUzs: 68_000,
+    portion: [300, 'g'],
+    ru: ['Тальятелле с грибами', 'Домашняя паста, вешенки и пармезан'],
+  },
+  caesarSalad: {
+    priceUzs: 52_000,
+    portion: [230, 'g'],
+    ru: ['Цезарь с курицей', 'Романо, гренки и пармезан'],
+  },
+};

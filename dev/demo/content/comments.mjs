@@ -1,0 +1,90 @@
+export const COMMENTS = {
+  excellent: [
+    'Hammasi aʼlo darajada. Mehmonlarimni doim shu yerga olib kelaman.',
+    'Joy ozoda, xodimlar xushmuomala. Rahmat!',
+    'Porsiyalar katta, narxi ham maʼqul.',
+    'Onamning tugʻilgan kunini nishonladik, hamma xursand boʻldi.',
+    'Uch yildan beri kelamiz, taʼmi hech oʻzgarmagan.',
+    'Жуда мазали экан, ошпазга раҳмат!',
+    'Зашли случайно, а теперь ходим каждую неделю.',
+    'Всё свежее, принесли за десять минут. Отдельное спасибо за чай.',
+    'Приводили гостей из Алматы, они в восторге.',
+    'Уютно, чисто и по-домашнему вкусно.',
+    'Были с детьми: сразу нашли стульчик и помогли выбрать неострое.',
+    'Full of local families, which is always a good sign. We came back the next day.',
+    'The staff took time to explain every dish. Lovely place.',
+    'Generous portions and a very fair bill.',
+    'Júdá mazalı, raxmet!',
+    'Xızmet tez, taǵamları mazalı. Jáne kelemiz.',
+  ],
+  good: [
+    'Mazali, faqat tushlik paytida joy topish qiyin.',
+    'Yaxshi joy. Mashina qoʻyishga joy kamroq ekan.',
+    'Hammasi yoqdi, musiqa biroz baland edi.',
+    'Вкусно и недорого, но вечером шумновато.',
+    'Хорошая кухня. Счёт несли дольше, чем заказ.',
+    'В выходные лучше приходить пораньше: к вечеру многое заканчивается.',
+    'Very good food. It gets busy, so expect a short wait.',
+    'Tasty and quick. The entrance is a little hard to find.',
+    'Jaqsı orın, biraq azǵana kúttik.',
+  ],
+  neutral: [
+    'Yomon emas, lekin avvalgi safar mazaliroq edi.',
+    'Taʼmi yaxshi, ammo buyurtmani yarim soat kutdik.',
+    'Нормально, но за эти деньги ждёшь порцию побольше.',
+    'Еда хорошая, а официанта пришлось звать трижды.',
+    'Decent, but two things we asked for had run out.',
+    'Taǵam jaqsı, biraq bahası qımbatlaw.',
+  ],
+  negative: [
+    'Дует от двери, чай принесли холодным.',
+    'Перепутали заказ и даже не извинились.',
+    'Qirq daqiqa kutdik, ovqat sovuq keldi.',
+    'Stol artilmagan edi, ikki marta aytishga toʻgʻri keldi.',
+    'They forgot half of our order and it was still on the bill.',
+  ],
+};
+
+/** Five-star comments by menu item key. */
+export const DISH_COMMENTS = {
+  weddingPlov: [
+    "Best plov of our trip. Come before one o'clock.",
+    'Osh juda mazali, xizmat tez. Oilamiz bilan yana kelamiz.',
+    'Плов рассыпчатый, мясо тает. Обязательно возьмите с казы.',
+  ],
+  ferganaPlov: ['Devzira oshi xuddi vodiydagidek chiqibdi.'],
+  samarkandPlov: ['Настоящий самаркандский плов: слоями и со сладкой морковью.'],
+  samsa: ['Отличная самса, прямо из тандыра.', 'Somsasi qat-qat, goʻshti sersuv.'],
+  manti: ['Mantining xamiri yupqa, ichi toʻla goʻsht.'],
+  lagman: ['You can watch the noodles being pulled. The lagman is superb.'],
+  shashlik: ['Шашлык сочный, с дымком. Маринад не перебивает мясо.'],
+  shivitOshi: ['The green dill noodles alone are worth the trip to Khiva.'],
+  tuxumBarak: ['Tuxum barakni birinchi marta tatib koʻrdim, juda yoqdi.'],
+  beshbarmak: ['Besbarmaǵı úydegidey mazalı eken.'],
+  friedFish: ['Сазан с хрустящей корочкой, а чесночный соус хочется забрать домой.'],
+  cappuccino: ['Proper coffee at last, and a quiet corner to work in.'],
+  berryCake: ['Ягодный торт лёгкий и совсем не приторный.'],
+  burger: ['Burgeri shirali, kartoshkasi qarsildoq.'],
+};
+
+/** Answers to text questions by display condition. */
+export const TEXT_ANSWERS = {
+  lowRating: [
+    'Tushlikda ofitsiantlar koʻproq boʻlsa yaxshi boʻlardi.',
+    'Buyurtmani tezroq olib keling.',
+    'Zal biroz sovuq.',
+    'Поставьте тепловую завесу у входа.',
+    'Предупреждайте сразу, если блюдо закончилось.',
+    'Быстрее убирайте со столов.',
+    'Bring the dishes for one table at the same time.',
+    'Mention the service charge before we order.',
+  ],
+  highRating: [
+    'Bolalar uchun kichik porsiyalar.',
+    'Mavsumiy mevalardan sharbat.',
+    'Больше блюд без мяса.',
+    'Десерты без сахара.',
+    'Облепиховый чай.',
+    'A tasting plate for two.',
+  ],
+};

@@ -1,0 +1,229 @@
+import {
+  getArcOutline,
+  getArcPositions,
+  getCrescentOutline,
+  getCurveOutline,
+  getPolarPoint,
+  getRingPositions,
+  getSmoothOutline,
+  getSteps,
+  scatterPositions,
+  spreadPositions,
+  toPositions,
+} from '../geometry.mjs';
+import { createMaterial, drawSolid } from '../materials.mjs';
+import {
+  drawChoppedHerbs,
+  drawDill,
+  drawFlakes,
+  drawOnionRings,
+  drawPaprika,
+  drawParsley,
+  drawPomegranateSeeds,
+} from '../parts/garnish.mjs';
+import { drawJuice, drawSauceBowl, TOMATO_SAUCE_COLOR } from '../parts/liquids.mjs';
+import { drawMeatChunks } from '../parts/meat.mjs';
+import { drawStrand } from '../parts/strands.mjs';
+import {
+  drawCherryTomato,
+  drawChili,
+  drawCucumberSlice,
+  drawLemonSlice,
+  drawRoastPotato,
+} from '../parts/vegetables.mjs';
+import {
+  createLinearGradient,
+  drawCircle,
+  drawPath,
+  drawShape,
+  drawSoftSpot,
+  drawStroke,
+} from '../svg.mjs';
+
+const MINCE = createMaterial({
+  bevel: 16,
+  height: 30,
+  frequency: 0.055,
+  bump: 8,
+  distortion: 9,
+  mottle: ['#5a1e08', 0.42],
+  edge: ['#481604', 0.6],
+  gloss: 0.75,
+  shadow: 9,
+});
+const FRIED_SKIN = createMaterial({
+  bevel: 24,
+  height: 36,
+  frequency: 0.05,
+  bump: 6,
+  relief: 14,
+  distortion: 7,
+  mottle: ['#9c440c', 0.4],
+  edge: ['#74300a', 0.55],
+  gloss: 0.65,
+  shadow: 10,
+});
+
+/** Returns the centres of parallel skewers that point along `angle`. */
+function getSkewerPositions(angle, offsets) {
+  return offsets.map((offset) => ({ ...getPolarPoint(offset, angle + 90), angle }));
+}
+
+function drawSkewer(random, position) {
+  const handle = getArcOutline(
+    19,
+    position.angle,
+    340,
+    getPolarPoint(-449, position.angle, position),
+  );
+  return [
+    drawStrand(random, handle, 7, '#b4b8bc'),
+    drawStrand(random, getCurveOutline(position, 860), 12, '#b4b8bc'),
+  ];
+}
+
+function drawOnionSalad(random, centers) {
+  return centers.map((center) => [
+    drawOnionRings(random, scatterPositions(random, 12, 44, center)),
+    drawPaprika(random, 70, 70, center),
+    drawChoppedHerbs(random, 12, 70, center),
+  ]);
+}
+
+export function drawShashlik(random) {
+  const skewers = getSkewerPositions(-24, [-178, -46, 86]).map((skewer) => {
+    const getPositions = (distances) =>
+      distances.map((distance) => ({
+        ...getPolarPoint(distance + random.nextOffset(6), skewer.angle, skewer),
+        angle: skewer.angle + random.nextOffset(12),
+      }));
+    return [
+      drawSkewer(random, skewer),
+      drawMeatChunks(random, getPositions([-78, 78]), 'fat', 32, 46),
+      drawMeatChunks(random, getPositions([252, 154, 0, -154, -252]), 'grilled', 53, 60),
+    ];
+  });
+  return [
+    drawJuice(random, '#c8701c'),
+    toPositions([-130, -262, -130], [-40, -290, -70], [285, 120, 10]).map((position) =>
+      drawParsley(random, position),
+    ),
+    skewers,
+    drawOnionSalad(random, getArcPositions(3, 250, 42, 86)),
+    toPositions([-92, 268, 10], [-160, 250, 50]).map(drawCherryTomato),
+    drawChoppedHerbs(random, 50, 290),
+    drawPomegranateSeeds(random, 14, 110, { x: 110, y: 220 }),
+  ];
+}
+
+function drawMinceKebab(random, position) {
+  const getEdge = (side) =>
+    getSteps(-285 * side, 285 * side, 17).map((x, index) => ({
+      x,
+      y: side * ((index % 2 ? 61 : 43) + random.nextOffset(3)),
+    }));
+  const ridges = getSteps(-249, 249, 8).map((x) => [
+    drawSoftSpot({ x: x + 35, y: 0 }, 20, 70, '#e0964a', 0.6),
+    drawSoftSpot(
+      { x, y: random.nextOffset(12), angle: 14 },
+      17,
+      66,
+      '#200903',
+      random.nextFloat(0.65, 1),
+    ),
+  ]);
+  return drawSolid(
+    MINCE,
+    position,
+    drawShape(getSmoothOutline([...getEdge(1), ...getEdge(-1)]), '#b25a22', ridges),
+  );
+}
+
+export function drawLula(random) {
+  return [
+    drawJuice(random, '#c8701c'),
+    getArcPositions(5, 272, 78, 138).map(drawCucumberSlice),
+    getSkewerPositions(20, [-100, 22, 144]).map((position) => [
+      drawSkewer(random, position),
+      drawMinceKebab(random, position),
+    ]),
+    drawOnionSalad(random, getArcPositions(3, 252, -100, -58)),
+    drawCherryTomato({ x: 228, y: -150 }),
+    drawParsley(random, { x: -140, y: -250, angle: -150 }),
+    drawChoppedHerbs(random, 70, 280),
+    drawPomegranateSeeds(random, 26, 290),
+  ];
+}
+
+export function drawQozonKabob(random) {
+  return [
+    drawJuice(random, '#b85a10'),
+    getRingPositions(11, 258).map((position) =>
+      drawRoastPotato(random, { ...position, angle: position.angle + random.nextOffset(50) }),
+    ),
+    drawMeatChunks(random, spreadPositions(random, 12, 172), 'grilled', 74, 56),
+    drawOnionSalad(random, toPositions([0, -6])),
+    drawChoppedHerbs(random, 90, 310),
+    drawDill(random, { x: -20, y: 10, angle: -40 }),
+    drawChili({ x: 110, y: 170, angle: -40, scale: 0.85 }),
+  ];
+}
+
+function drawFin(outline, root, startAngle, endAngle) {
+  const rays = getSteps(startAngle, endAngle, 16).map((angle) =>
+    getCurveOutline({ ...root, angle }, 640),
+  );
+  return drawShape(outline, '#c47a24', drawStroke(rays.join(''), '#64280ab0', 3.5));
+}
+
+function drawCarp(position) {
+  const bodyOutline =
+    'M-372 8C-340 -70 -220 -142 -70 -142C70 -142 190 -78 282 -36L282 36C190 70 80 134 -80 134C-220 134 -335 84 -372 8Z';
+  const skin = createLinearGradient(
+    { 0: '#b0601a', 45: '#e49c30', 100: '#f2c260' },
+    { x2: 0, y2: 1 },
+  );
+  const scales = getSteps(-190, 270, 24).flatMap((x, index) =>
+    getSteps(-140, 140, 11).map((y) => getArcOutline(16, -65, 130, { x, y: y + (index % 2) * 14 })),
+  );
+  const cuts = getSteps(-125, 165, 5).map((x) => {
+    const cut = { x, y: -2, angle: 104 };
+    const length = 215 - Math.max(0, x) * 0.62;
+    return [
+      drawPath(getCrescentOutline(cut, length, -54, 2), '#5a2006'),
+      drawPath(getCrescentOutline(cut, length * 0.92, -36, -6), '#fbe4ac'),
+    ];
+  });
+  return drawSolid(FRIED_SKIN, position, [
+    drawFin(
+      'M262 -30Q330 -100 408 -112Q392 -44 362 0Q392 44 404 110Q330 96 262 30Z',
+      { x: 225, y: 0 },
+      -38,
+      38,
+    ),
+    drawFin('M-120 -130L-66 -200Q60 -176 176 -104L160 -70Z', { x: -130, y: 10 }, -80, -16),
+    drawFin('M70 96Q110 160 176 150L168 66Z', { x: 60, y: 30 }, 15, 85),
+    drawShape(bodyOutline, skin, [
+      drawStroke(scales.join(''), '#8a400c60', 2.2),
+      cuts,
+      drawStroke('M-236 -104Q-160 0 -232 104M-374 12Q-346 26 -326 22', '#5a2408', 7),
+      drawCircle(19, '#7a3a10', { x: -298, y: -22 }),
+      drawCircle(12, '#f0dcae', { x: -298, y: -22 }),
+      drawCircle(6, '#3a1c0c', { x: -298, y: -22 }),
+    ]),
+  ]);
+}
+
+export function drawFriedFish(random) {
+  return [
+    drawJuice(random, '#e0a030'),
+    getArcPositions(4, 262, 205, 275).map((position) => drawParsley(random, position)),
+    drawOnionSalad(random, toPositions([-150, -185], [-50, -232])),
+    drawCarp({ x: -6, y: 0, angle: -20 }),
+    getArcPositions(3, 240, 112, 72).map((position) => drawLemonSlice(random, position)),
+    drawSauceBowl(random, { x: 226, y: 150 }, 92, TOMATO_SAUCE_COLOR),
+    drawFlakes(random, scatterPositions(random, 40, 130), 3.5, ['#fff6dc']),
+    drawChoppedHerbs(random, 60, 230),
+    drawDill(random, { x: -90, y: 200, angle: 160 }),
+  ];
+}

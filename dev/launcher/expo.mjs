@@ -1,0 +1,27 @@
+import { createRequire } from 'node:module';
+import { LOOPBACK_ADDRESS } from './network.mjs';
+import { startProcess } from './processes.mjs';
+
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Returns the variables that the dev entry point reads. */
+export function getAppVariables({ serverUrl, demoTables }) {
+  return {
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    EXPO_PUBLIC_DEMO_TABLES: JSON.stringify(demoTables),
+  };
+}
+
+/** Starts Expo on the dev entry point, attached to this terminal. It needs no internet access. */
+export function startExpo({ publicHost, port, appVariables }) {
+  const hostFlag = publicHost === LOOPBACK_ADDRESS ? '--localhost' : '--lan';
+  return startProcess(process.execPath, [EXPO_CLI_PATH, 'start', 'dev', hostFlag, '--port', port], {
+    env: {
+      ...appVariables,
+      REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+    },
+  });
+}
