@@ -25,6 +25,7 @@ const definePhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/{adapters,app}/**/*.test.js'],
   moduleNameMapper: { '\\.svg$': '<rootDir>/test/fakes/SvgImage.js' },
+  transform: { '\\.html$': '<rootDir>/test/support/htmlTransformer.js' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockLibraries.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/configureTests.js'],
 });

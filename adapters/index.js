@@ -1,5 +1,6 @@
 // The phone's capabilities. Everything else reaches them through the `adapters` prop of App.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { appState } from './appState';
 import { appearance } from './appearance';
@@ -7,8 +8,11 @@ import { clock } from './clock';
 import { haptics } from './haptics';
 import { linkOpener } from './linkOpener';
 import { location } from './location';
+import { MapView } from './map';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
+import { tileCache } from './tileCache';
+import { createTileSource } from './tileSource';
 import { tokenStore } from './tokenStore';
 
 export const adapters = {
@@ -20,7 +24,10 @@ export const adapters = {
   keyValueStore: AsyncStorage,
   linkOpener,
   location,
+  MapView,
   network,
   photoPicker,
+  tileCache,
+  tileSource: createTileSource(Constants.expoConfig.extra?.yandexTiles),
   tokenStore,
 };

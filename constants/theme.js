@@ -34,6 +34,7 @@ const sharedTokens = {
 
 const sharedColors = {
   star: '#FFB300',
+  userLocation: '#1A73E8',
   onPrimary: '#FFFFFF',
   onPrimaryOverlay: 'rgba(255, 255, 255, 0.2)',
   onPrimaryPattern: 'rgba(255, 255, 255, 0.09)',

@@ -4,6 +4,7 @@
  */
 export const devSettings = {
   serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+  tileServerUrl: process.env.EXPO_PUBLIC_TILE_SERVER_URL,
   demoTables: JSON.parse(process.env.EXPO_PUBLIC_DEMO_TABLES ?? '[]'),
   ...globalThis.piyolaDevSettings,
 };

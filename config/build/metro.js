@@ -1,13 +1,18 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+/** File types that metroTransformer.js turns into modules. */
+const MODULE_EXTENSIONS = ['html', 'svg'];
+
 /** The Metro configuration that the app and the dev entry share. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   const { resolver, transformer } = config;
 
-  transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
-  resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg');
-  resolver.sourceExts.push('svg');
+  transformer.babelTransformerPath = require.resolve('./metroTransformer');
+  resolver.assetExts = resolver.assetExts.filter(
+    (extension) => !MODULE_EXTENSIONS.includes(extension),
+  );
+  resolver.sourceExts.push(...MODULE_EXTENSIONS);
   resolver.blockList = [
     resolver.blockList,
     /server[\\/]target[\\/].*/,

@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { appState } from '../../adapters/appState';
 import { clock } from '../../adapters/clock';
 import { location } from '../../adapters/location';
+import { IframeMap } from './IframeMap';
 import { appearance } from './appearance';
 import { linkOpener } from './linkOpener';
 import { network } from './network';
@@ -18,7 +19,10 @@ export const adapters = {
   keyValueStore: AsyncStorage,
   linkOpener,
   location,
+  MapView: IframeMap,
   network,
   photoPicker,
+  // A page cannot clear the browser's HTTP cache.
+  tileCache: { async clearTiles() {} },
   tokenStore: AsyncStorage,
 };

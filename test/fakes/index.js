@@ -1,3 +1,4 @@
+import { FakeMapView, fakeTileSource } from './MapView';
 import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
 import { createFakeKeyValueStore } from './keyValueStore';
@@ -24,8 +25,11 @@ export function createFakeAdapters({ now } = {}) {
       requestPermission: jest.fn(async () => true),
       getPosition: jest.fn(async () => ({ lat: 41.326543, lng: 69.228761 })),
     },
+    MapView: FakeMapView,
     network: { subscribeToConnect: connectEvents.subscribe, emitConnect: connectEvents.emit },
     photoPicker: createFakePhotoPicker(),
+    tileCache: { clearTiles: jest.fn(async () => {}) },
+    tileSource: fakeTileSource,
     tokenStore: createFakeKeyValueStore(),
   };
 }

@@ -19,20 +19,24 @@ export const test = baseTest.extend({
   },
 
   /**
-   * `openApp({settings, loginName, path})` opens the preview. `settings: null` is a fresh install;
-   * `loginName` starts signed in. An uncaught error in the page fails the test.
+   * `openApp({settings, loginName, path, hasTiles})` opens the preview. `settings: null` is a fresh
+   * install; `loginName` starts signed in. An uncaught error in the page fails the test.
    */
   openApp: async ({ backend, language, page }, provide) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
 
-    await provide(async ({ settings = {}, loginName, path = '/' } = {}) => {
+    await provide(async ({ settings = {}, loginName, path = '/', hasTiles = true } = {}) => {
       const storedValues = {
         ...(settings && { settings: { language, isOnboarded: true, ...settings } }),
         ...(loginName && { session: await backend.createSession(loginName) }),
       };
       await page.addInitScript(preparePage, {
-        devSettings: { serverUrl: backend.url, demoTables: backend.demoTables },
+        devSettings: {
+          serverUrl: backend.url,
+          demoTables: backend.demoTables,
+          tileServerUrl: hasTiles ? process.env.E2E_TILE_SERVER_URL : null,
+        },
         storedValues,
       });
       await page.goto(process.env.E2E_PREVIEW_URL + path);

@@ -7,6 +7,7 @@ import { ensureDemoData } from '../../../dev/launcher/demoData.mjs';
 import { BUILD_DIRECTORY } from '../../../dev/launcher/paths.mjs';
 import { exportPreview } from '../../../dev/launcher/previewExport.mjs';
 import { buildServer } from '../../../dev/launcher/server.mjs';
+import { startTileServer } from '../../../dev/tileServer/index.mjs';
 
 async function seedDemoData(executablePath) {
   const dataDirectory = path.join(BUILD_DIRECTORY, 'demo-data');
@@ -27,5 +28,12 @@ export default async function prepareTestRun() {
     .listen(0, '127.0.0.1');
   await once(previewServer, 'listening');
   env.E2E_PREVIEW_URL = `http://127.0.0.1:${previewServer.address().port}`;
-  return () => previewServer.close();
+
+  const tileServer = await startTileServer();
+  env.E2E_TILE_SERVER_URL = tileServer.url;
+
+  return () => {
+    previewServer.close();
+    tileServer.stop();
+  };
 }

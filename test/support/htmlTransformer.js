@@ -1,0 +1,3 @@
+const { createHtmlModule } = require('../../config/build/inlineHtml');
+
+module.exports = { process: (html) => ({ code: createHtmlModule(html) }) };
