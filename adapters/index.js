@@ -1,12 +1,14 @@
 // The phone's capabilities. Everything else reaches them through the `adapters` prop of App.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { appState } from './appState';
 import { appearance } from './appearance';
 import { clock } from './clock';
 import { haptics } from './haptics';
 import { linkOpener } from './linkOpener';
+import { linkSharer } from './linkSharer';
 import { location } from './location';
 import { MapView } from './map';
 import { network } from './network';
@@ -19,10 +21,12 @@ export const adapters = {
   appearance,
   appState,
   clock,
+  createUuid: randomUUID,
   getLocales,
   haptics,
   keyValueStore: AsyncStorage,
   linkOpener,
+  linkSharer,
   location,
   MapView,
   network,

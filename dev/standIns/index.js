@@ -1,5 +1,6 @@
 // The adapters of the browser preview: the phone's own where they work, stand-ins elsewhere.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { appState } from '../../adapters/appState';
 import { clock } from '../../adapters/clock';
@@ -7,6 +8,7 @@ import { location } from '../../adapters/location';
 import { IframeMap } from './IframeMap';
 import { appearance } from './appearance';
 import { linkOpener } from './linkOpener';
+import { linkSharer } from './linkSharer';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
 
@@ -14,10 +16,12 @@ export const adapters = {
   appearance,
   appState,
   clock,
+  createUuid: randomUUID,
   getLocales,
   haptics: { signalSelection() {}, signalSuccess() {} },
   keyValueStore: AsyncStorage,
   linkOpener,
+  linkSharer,
   location,
   MapView: IframeMap,
   network,

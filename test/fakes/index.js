@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { FakeMapView, fakeTileSource } from './MapView';
 import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
@@ -16,10 +17,12 @@ export function createFakeAdapters({ now } = {}) {
       emitForeground: foregroundEvents.emit,
     },
     clock: createFakeClock(now),
+    createUuid: () => randomUUID(),
     getLocales: jest.fn(() => [{ languageCode: 'en' }]),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
     keyValueStore: createFakeKeyValueStore(),
     linkOpener: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
+    linkSharer: { shareLink: jest.fn(async () => {}) },
     location: {
       hasPermission: jest.fn(async () => false),
       requestPermission: jest.fn(async () => true),
