@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationDialog } from './Components/ConfirmationDialog';
 import { ErrorBoundary } from './Components/ErrorBoundary';
+import { ReviewOutcome } from './Components/ReviewOutcome';
 import { Toast } from './Components/Toast';
 import { RuntimeContext } from './context/RuntimeContext';
 import { ThemeProvider } from './context/ThemeContext';
@@ -35,6 +36,7 @@ export function App({ adapters, serverUrl }) {
                     <RootNavigator />
                   </BottomSheetModalProvider>
                   <ConfirmationDialog />
+                  <ReviewOutcome />
                   <Toast />
                 </ErrorBoundary>
               </ThemeProvider>

@@ -11,6 +11,8 @@ import { createConnectionStore, startConnectionMonitor } from './connectionStore
 import { createFavoriteStore, startFavoriteCaching } from './favoriteStore';
 import { createLocationStore } from './locationStore';
 import { createRestaurantStore, startRestaurantSync } from './restaurantStore';
+import { createReviewQueueStore } from './reviewQueueStore';
+import { createReviewSenderStore, startReviewSender } from './reviewSenderStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createTableStore } from './tableStore';
@@ -29,6 +31,8 @@ const STORE_FACTORIES = {
   restaurantStore: createRestaurantStore,
   favoriteStore: createFavoriteStore,
   tableStore: createTableStore,
+  reviewQueueStore: createReviewQueueStore,
+  reviewSenderStore: createReviewSenderStore,
 };
 
 /** Each task receives the loaded runtime and returns a function that stops it. */
@@ -38,6 +42,7 @@ const BACKGROUND_TASKS = [
   startCatalogSync,
   startRestaurantSync,
   startFavoriteCaching,
+  startReviewSender,
 ];
 
 export function createRuntime({ adapters, serverUrl }) {

@@ -11,8 +11,8 @@ export function findTableToken(tables, restaurantId, now) {
 }
 
 /** The scanned table codes, each kept for the next review of its restaurant. */
-export function createTableStore({ adapters }) {
-  const storedTables = createStoredValue(adapters.keyValueStore, 'tables');
+export function createTableStore({ adapters, durableStore }) {
+  const storedTables = createStoredValue(durableStore, 'tables');
 
   return createStore((set, get) => {
     async function replaceTable(restaurantId, token) {

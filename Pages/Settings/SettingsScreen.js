@@ -9,6 +9,8 @@ import { useStyles } from '../../context/ThemeContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AccountRow } from './AccountRow';
 import { PreferenceRow } from './PreferenceRow';
+import { PrivacyRow } from './PrivacyRow';
+import { UnsentReviewsRow } from './UnsentReviewsRow';
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'];
 
@@ -40,11 +42,13 @@ export function SettingsScreen() {
         <Text role="heading" variant="heading" style={styles.heading}>
           {t('settings.offlineHeading')}
         </Text>
+        <UnsentReviewsRow />
 
         <Text role="heading" variant="heading" style={styles.heading}>
           {t('settings.moreHeading')}
         </Text>
         <AccountRow />
+        <PrivacyRow />
 
         <Text variant="bodySmall" color="textSecondary" align="center" style={styles.version}>
           Piyola {Constants.expoConfig.version}

@@ -28,3 +28,8 @@ export function fetchReviewPage(client, restaurantId, { cursor, etag }) {
   const params = { cursor, limit: REVIEW_PAGE_SIZE };
   return fetchIfModified(client, `/restaurants/${restaurantId}/reviews`, { etag, params });
 }
+
+/** The link to share. It has no table token, and opens the app or the HTML menu. */
+export function getRestaurantPageUrl(serverUrl, restaurantId) {
+  return `${serverUrl}/r/${restaurantId}`;
+}

@@ -1,0 +1,31 @@
+import { ActionSheet } from '../../Components/ActionSheet';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
+import { reportReview } from '../../services/api/reviewSubmission';
+
+/** Open while `reviewId` is set. */
+export function ReportSheet({ reviewId, onClose }) {
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const { showError, showToast } = useToast();
+
+  const sendReport = () =>
+    reportReview(client, reviewId).then(() => showToast(t('reviews.report.sent')), showError);
+
+  return (
+    <ActionSheet
+      title={t('reviews.report.title')}
+      isOpen={reviewId !== null}
+      onClose={onClose}
+      actions={[
+        {
+          icon: 'flag-outline',
+          title: t('reviews.report.action'),
+          subtitle: t('reviews.report.hint'),
+          onPress: sendReport,
+        },
+      ]}
+    />
+  );
+}
