@@ -52,10 +52,11 @@ export function createReviewQueueStore({ adapters, durableStore }) {
       });
 
     /** Records an attempt's result. If the write fails, the next launch repeats the attempt. */
-    function recordResult(changes) {
-      set(changes);
-      return runExclusively(() => writeQueue(get())).catch(() => {});
-    }
+    const recordResult = (getChanges) =>
+      runExclusively(async () => {
+        set(getChanges);
+        await writeQueue(get()).catch(() => {});
+      });
 
     return {
       /** False after a failed read, when the stored queue may hold more than this state. */
@@ -100,19 +101,19 @@ export function createReviewQueueStore({ adapters, durableStore }) {
 
       /** @param {{attempts: number, lastError?: string}} changes */
       recordAttempts: (localId, changes) =>
-        recordResult({
-          pendingReviews: get().pendingReviews.map((pendingReview) =>
+        recordResult((queue) => ({
+          pendingReviews: queue.pendingReviews.map((pendingReview) =>
             pendingReview.localId === localId ? { ...pendingReview, ...changes } : pendingReview,
           ),
-        }),
+        })),
 
       recordSent: ({ id, restaurantId }, createdAt) =>
-        recordResult({
-          pendingReviews: excludeReview(get(), id),
-          lastReviewTimes: { ...get().lastReviewTimes, [restaurantId]: createdAt },
-        }),
+        recordResult((queue) => ({
+          pendingReviews: excludeReview(queue, id),
+          lastReviewTimes: { ...queue.lastReviewTimes, [restaurantId]: createdAt },
+        })),
 
-      recordRefused: (localId) => recordResult({ pendingReviews: excludeReview(get(), localId) }),
+      recordRefused: (localId) => recordResult((queue) => ({ pendingReviews: excludeReview(queue, localId) })),
     };
   });
 }
