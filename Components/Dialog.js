@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useStyles } from '../context/ThemeContext';
+import { useSessionStore } from '../hooks/useStores';
 import { useTranslation } from '../hooks/useTranslation';
 import { Text } from './Text';
 
@@ -9,28 +10,32 @@ import { Text } from './Text';
 export function Dialog({ title, isOpen, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  // A portal lies above every screen, so the dialog hides, with its input, while sign-in is open.
+  const isHidden = useSessionStore((session) => session.signInPrompt === 'open');
   return (
     <Portal>
-      <Modal
-        visible={isOpen}
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.close')}
-        contentContainerStyle={styles.frame}
-      >
-        <View role="dialog" testID="dialog" style={styles.card}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-        </View>
-        <KeyboardSpacer />
-      </Modal>
+      <View style={[styles.layer, isHidden && styles.hidden]}>
+        <Modal
+          visible={isOpen}
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('common.close')}
+          contentContainerStyle={styles.frame}
+        >
+          <View role="dialog" testID="dialog" style={styles.card}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+          </View>
+          <KeyboardSpacer />
+        </Modal>
+      </View>
     </Portal>
   );
 }
@@ -42,6 +47,8 @@ function KeyboardSpacer() {
 
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
+    layer: { flex: 1, pointerEvents: 'box-none' },
+    hidden: { display: 'none' },
     frame: { flexShrink: 1, margin: spacing.xl, shadowColor: colors.transparent },
     card: { flexShrink: 1, borderRadius: radii.xl, backgroundColor: colors.surface },
     content: { gap: spacing.md, padding: spacing.xl },

@@ -16,6 +16,7 @@ import { photoPicker } from './photoPicker';
 import { tileCache } from './tileCache';
 import { createTileSource } from './tileSource';
 import { tokenStore } from './tokenStore';
+import { TimePicker } from './TimePicker';
 
 export const adapters = {
   appearance,
@@ -33,5 +34,6 @@ export const adapters = {
   photoPicker,
   tileCache,
   tileSource: createTileSource(Constants.expoConfig.extra?.yandexTiles),
+  TimePicker,
   tokenStore,
 };

@@ -14,8 +14,7 @@ export const photoPicker = {
       orderedSelection: true,
       selectionLimit: maxCount,
     });
-    // Android's document picker, used where the photo picker is missing, ignores `selectionLimit`.
-    return (assets ?? []).slice(0, maxCount).map((asset) => asset.uri);
+    return (assets ?? []).map((asset) => asset.uri);
   },
 
   /** Resolves to the URI of a JPEG copy of at most `MAX_SIDE_PX` on its long side. */

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { accountRoutes } from './accountRoutes';
 import { curatorRoutes } from './curatorRoutes';
 import { dinerRoutes } from './dinerRoutes';
 import { managerRoutes } from './managerRoutes';
+import { useSignInPrompt } from './useSignInPrompt';
 
 const Stack = createStackNavigator();
 
@@ -21,15 +22,24 @@ export function RootNavigator() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isMotionReduced = useReducedMotion();
   const isOnboarded = useSettingsStore((settings) => settings.isOnboarded);
-  const role = useSessionStore((session) => session.user?.role);
+  const user = useSessionStore((session) => session.user);
+  const navigationRef = useNavigationContainerRef();
+  useSignInPrompt(navigationRef);
 
-  // A screen that leaves this list also leaves the stack, as a role's screens do on sign-out.
+  // A screen leaves the stack when it leaves this list (sign-out) or its key changes (another user).
+  const userRoutes = user
+    ? ROUTES_BY_ROLE[user.role].map((route) => ({ ...route, navigationKey: user.id }))
+    : [];
   const routes = isOnboarded
-    ? [...dinerRoutes, ...accountRoutes, ...(ROUTES_BY_ROLE[role] ?? [])]
+    ? [...dinerRoutes, ...accountRoutes, ...userRoutes]
     : ONBOARDING_ROUTES;
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

@@ -17,6 +17,18 @@ export function createSessionStore({ adapters, client, queryClient }) {
     user: null,
     /** The server refused the token. `user` stays set, so that open forms stay mounted. */
     isExpired: false,
+    /**
+     * A 401 opens sign-in. Once the user has dismissed it, only a refused write or
+     * `openSignInPrompt` opens it again, so that background refetches cannot cause a loop.
+     * @type {'closed' | 'open' | 'dismissed'}
+     */
+    signInPrompt: 'closed',
+
+    openSignInPrompt: () => set({ signInPrompt: 'open' }),
+
+    dismissSignInPrompt() {
+      if (get().signInPrompt === 'open') set({ signInPrompt: 'dismissed' });
+    },
 
     async load() {
       set({ ...(await storedSession.read()) });
@@ -25,11 +37,12 @@ export function createSessionStore({ adapters, client, queryClient }) {
     async startSession({ token, user }) {
       await storedSession.write({ token, user });
       if (user.id !== get().user?.id) removePrivateQueries();
-      set({ token, user, isExpired: false });
+      set({ token, user, isExpired: false, signInPrompt: 'closed' });
+      PRIVATE_QUERY_SCOPES.forEach((scope) => queryClient.invalidateQueries({ queryKey: [scope] }));
     },
 
     async endSession() {
-      set({ token: null, user: null, isExpired: false });
+      set({ token: null, user: null, isExpired: false, signInPrompt: 'closed' });
       removePrivateQueries();
       await storedSession.remove();
     },
@@ -46,14 +59,20 @@ export function createSessionStore({ adapters, client, queryClient }) {
   }
 
   client.interceptors.request.use((request) => {
-    const { token } = store.getState();
+    const { token, signInPrompt } = store.getState();
     if (token && AUTHENTICATED_ROUTE.test(request.url)) {
       request.headers.Authorization = `Bearer ${token}`;
+      if (signInPrompt === 'dismissed' && request.method !== 'get') {
+        store.setState({ signInPrompt: 'closed' });
+      }
     }
     return request;
   });
   client.interceptors.response.use(null, (error) => {
-    if (error.code === 'unauthorized' && store.getState().user) store.setState({ isExpired: true });
+    const { user, signInPrompt } = store.getState();
+    if (error.code === 'unauthorized' && user && signInPrompt !== 'dismissed') {
+      store.setState({ isExpired: true, signInPrompt: 'open' });
+    }
     throw error;
   });
   return store;

@@ -1,20 +1,35 @@
-/** The editor's steps in order, with the profile fields that complete each. */
+/** The editor's steps in order, with the profile fields that each one edits. */
 const FIELDS_BY_STEP = {
-  about: ['name', 'categoryId'],
-  address: ['cityId', 'district', 'address', 'lat'],
+  about: ['name', 'categoryId', 'description', 'phone', 'serviceChargePercent'],
+  address: ['cityId', 'district', 'address', 'lat', 'lng'],
   hours: ['hours'],
   photos: ['photos'],
 };
 
+/** What a submission needs. `lat` stands for the pin. */
+const REQUIRED_FIELDS = ['name', 'categoryId', 'cityId', 'district', 'address', 'lat'];
+
+/** What the steps need to count as completed. */
+const PROGRESS_FIELDS = [...REQUIRED_FIELDS, 'hours', 'photos'];
+
 export const EDITOR_STEPS = Object.keys(FIELDS_BY_STEP);
 
-/** Hours and photos are optional. */
-const REQUIRED_STEPS = ['about', 'address'];
+const isMissing = (value) => value === null || value.length === 0;
 
 function findMissingField(profile, step) {
   return FIELDS_BY_STEP[step].find(
-    (field) => profile[field] === null || profile[field].length === 0,
+    (field) => PROGRESS_FIELDS.includes(field) && isMissing(profile[field]),
   );
+}
+
+export function listRequiredFields(step) {
+  return FIELDS_BY_STEP[step].filter((field) => REQUIRED_FIELDS.includes(field));
+}
+
+/** Returns the first step that edits one of `fieldPaths`, such as `name` or `hours.mon`. */
+export function findFirstStep(fieldPaths) {
+  const fields = fieldPaths.map((path) => path.split(/[.[]/)[0]);
+  return EDITOR_STEPS.find((step) => FIELDS_BY_STEP[step].some((field) => fields.includes(field)));
 }
 
 export function listCompletedSteps(profile) {
@@ -22,7 +37,7 @@ export function listCompletedSteps(profile) {
 }
 
 export function hasRequiredFields(profile) {
-  return REQUIRED_STEPS.every((step) => !findMissingField(profile, step));
+  return REQUIRED_FIELDS.every((field) => !isMissing(profile[field]));
 }
 
 export function isSubmittable(status) {

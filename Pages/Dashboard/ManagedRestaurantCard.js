@@ -12,6 +12,7 @@ import { RestaurantStatusBadge } from '../../Components/RestaurantStatusBadge';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
+import { useCategory } from '../../hooks/useCatalog';
 import { useTranslation } from '../../hooks/useTranslation';
 import { hasRequiredFields, isSubmittable } from '../../utils/restaurantSetup';
 import { ActionTiles } from './ActionTiles';
@@ -21,11 +22,17 @@ export function ManagedRestaurantCard({ restaurant, isSubmitting, onSubmit, onDe
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { name, status, coverPhoto, ratingAvg, ratingCount } = restaurant;
+  const category = useCategory(restaurant.categoryId);
 
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <RestaurantCover photoId={coverPhoto} size="small" style={styles.cover} />
+        <RestaurantCover
+          photoId={coverPhoto}
+          icon={category?.icon}
+          size="small"
+          style={styles.cover}
+        />
         <View style={styles.summary}>
           <Text role="heading" variant="rowTitle" numberOfLines={2}>
             {name}

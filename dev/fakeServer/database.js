@@ -25,6 +25,7 @@ export function summarizeRatings(reviews) {
 
 /** The fake server's records. Tests arrange them directly. */
 export function createDatabase(clock) {
+  const userIdsByEmail = new Map();
   const database = {
     categories: [...CATEGORIES],
     cities: [...CITIES],
@@ -69,15 +70,11 @@ export function createDatabase(clock) {
         summarizeRatings(database.listVisibleReviews(restaurant.id)),
       ),
 
-    /** Returns what a login would. */
-    createSession(userOverrides) {
+    /** Returns what a login would. Sessions of one `email` share a user id. */
+    createSession({ email = 'manager@piyola.test', role = 'manager' } = {}) {
+      if (!userIdsByEmail.has(email)) userIdsByEmail.set(email, randomUUID());
       const token = randomUUID();
-      const user = {
-        id: randomUUID(),
-        email: 'manager@piyola.test',
-        role: 'manager',
-        ...userOverrides,
-      };
+      const user = { id: userIdsByEmail.get(email), email, role };
       database.usersByToken.set(token, user);
       return { token, user };
     },

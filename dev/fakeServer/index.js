@@ -7,6 +7,7 @@ import { addManagerRestaurantRoutes } from './managerRestaurantRoutes';
 import { addPublicRoutes } from './publicRoutes';
 import { requireSession, sendProblem } from './responses';
 import { addReviewRoutes } from './reviewRoutes';
+import { addAccountRoutes } from './accountRoutes';
 
 /** Each receives `(router, database, httpServer)`. */
 const ROUTE_MODULES = [
@@ -14,6 +15,7 @@ const ROUTE_MODULES = [
   addPublicRoutes,
   addReviewRoutes,
   // Managers
+  addAccountRoutes,
   addManagerRestaurantRoutes,
 ];
 

@@ -11,6 +11,7 @@ import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
+import { TimePicker } from './TimePicker';
 
 export const adapters = {
   appearance,
@@ -28,5 +29,6 @@ export const adapters = {
   photoPicker,
   // A page cannot clear the browser's HTTP cache.
   tileCache: { async clearTiles() {} },
+  TimePicker,
   tokenStore: AsyncStorage,
 };

@@ -4,6 +4,7 @@ import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
 import { createFakeKeyValueStore } from './keyValueStore';
 import { createFakePhotoPicker } from './photoPicker';
+import { FakeTimePicker } from './TimePicker';
 
 /** The adapters of a freshly installed app. Methods that start with `emit` are for tests. */
 export function createFakeAdapters({ now } = {}) {
@@ -33,6 +34,7 @@ export function createFakeAdapters({ now } = {}) {
     photoPicker: createFakePhotoPicker(),
     tileCache: { clearTiles: jest.fn(async () => {}) },
     tileSource: fakeTileSource,
+    TimePicker: FakeTimePicker,
     tokenStore: createFakeKeyValueStore(),
   };
 }
