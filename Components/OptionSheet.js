@@ -2,10 +2,10 @@ import { RadioCard } from './RadioCard';
 import { Sheet } from './Sheet';
 
 /**
- * A sheet for choosing one value.
+ * A sheet for choosing one value. `children` follow the options.
  * @param {{options: {value: unknown, label: string, detail?: string}[]}} props
  */
-export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }) {
+export function OptionSheet({ options, value, onChange, onClose, children, ...sheetProps }) {
   return (
     <Sheet onClose={onClose} {...sheetProps}>
       {options.map((option) => (
@@ -20,6 +20,7 @@ export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }
           }}
         />
       ))}
+      {children}
     </Sheet>
   );
 }

@@ -6,7 +6,9 @@ import { getLocales } from 'expo-localization';
 import { appState } from './appState';
 import { appearance } from './appearance';
 import { clock } from './clock';
+import { fileStore } from './fileStore';
 import { haptics } from './haptics';
+import { imageCache } from './imageCache';
 import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
 import { location } from './location';
@@ -17,14 +19,18 @@ import { tileCache } from './tileCache';
 import { createTileSource } from './tileSource';
 import { tokenStore } from './tokenStore';
 import { TimePicker } from './TimePicker';
+import { createWebSocket } from './webSocket';
 
 export const adapters = {
   appearance,
   appState,
   clock,
   createUuid: randomUUID,
+  createWebSocket,
+  fileStore,
   getLocales,
   haptics,
+  imageCache,
   keyValueStore: AsyncStorage,
   linkOpener,
   linkSharer,

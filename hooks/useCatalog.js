@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useCatalogStore } from './useStores';
 
 /** Returns `undefined` until the catalog holds the category. */
@@ -8,4 +9,15 @@ export function useCategory(categoryId) {
 /** Returns `undefined` until the catalog holds the city. */
 export function useCity(cityId) {
   return useCatalogStore(({ cities }) => cities.find(({ id }) => id === cityId));
+}
+
+/** Returns every city with its `restaurantCount`. */
+export function useCitiesWithCounts() {
+  const cities = useCatalogStore((catalog) => catalog.cities);
+  const restaurants = useCatalogStore((catalog) => catalog.restaurants);
+  return useMemo(() => {
+    const counts = new Map();
+    restaurants.forEach(({ cityId }) => counts.set(cityId, (counts.get(cityId) ?? 0) + 1));
+    return cities.map((city) => ({ ...city, restaurantCount: counts.get(city.id) ?? 0 }));
+  }, [cities, restaurants]);
 }

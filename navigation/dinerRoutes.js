@@ -1,6 +1,7 @@
 import { TransitionPresets } from '@react-navigation/stack';
 import { PrivacyScreen } from '../Pages/Privacy/PrivacyScreen';
 import { RateScreen } from '../Pages/Rate/RateScreen';
+import { SavedCitiesScreen } from '../Pages/SavedCities/SavedCitiesScreen';
 import { UnsentReviewsScreen } from '../Pages/UnsentReviews/UnsentReviewsScreen';
 import { MainTabs } from './MainTabs';
 import { RestaurantTabs } from './RestaurantTabs';
@@ -20,4 +21,5 @@ export const dinerRoutes = [
   },
   { name: 'UnsentReviews', component: UnsentReviewsScreen },
   { name: 'Privacy', component: PrivacyScreen },
+  { name: 'SavedCities', component: SavedCitiesScreen },
 ];

@@ -10,7 +10,10 @@ const listKeys = (restaurantId) => [getCopyKey(restaurantId), getReviewsKey(rest
 
 /** The copies and first review pages of opened restaurants, revalidated by ETag. */
 export function createRestaurantCache({ boundedCache, client, clock }) {
+  const dishKeysById = new Map();
+
   const readValue = (key) => createStoredValue(boundedCache, key).read();
+  const readCopy = (restaurantId) => readValue(getCopyKey(restaurantId));
   const removeKeys = (keys) => Promise.all(keys.map(boundedCache.removeItem));
 
   /** Resolves to `value` also when it cannot be stored, so that it still reaches the screen. */
@@ -21,8 +24,15 @@ export function createRestaurantCache({ boundedCache, client, clock }) {
     return value;
   }
 
+  async function listRestaurantIds() {
+    return (await boundedCache.getAllKeys().catch(() => []))
+      .filter((key) => key.startsWith(COPY_KEY_PREFIX))
+      .map((key) => key.slice(COPY_KEY_PREFIX.length));
+  }
+
   return {
-    readCopy: (restaurantId) => readValue(getCopyKey(restaurantId)),
+    readCopy,
+    listRestaurantIds,
 
     /** Resolves to the server's current copy, and caches it. `knownCopy` may be `null`. */
     async revalidateCopy(restaurantId, knownCopy) {
@@ -30,6 +40,7 @@ export function createRestaurantCache({ boundedCache, client, clock }) {
       const copy = response
         ? { ...createCopy(response.data, clock.now()), etag: response.etag }
         : { ...knownCopy, fetchedAt: clock.now() };
+      dishKeysById.set(restaurantId, copy.dishKeys.join(''));
       return writeValue(getCopyKey(restaurantId), copy);
     },
 
@@ -44,10 +55,15 @@ export function createRestaurantCache({ boundedCache, client, clock }) {
       return writeValue(key, { ...page, fetchedAt: clock.now() });
     },
 
-    async listRestaurantIds() {
-      return (await boundedCache.getAllKeys().catch(() => []))
-        .filter((key) => key.startsWith(COPY_KEY_PREFIX))
-        .map((key) => key.slice(COPY_KEY_PREFIX.length));
+    /** Resolves to `[restaurantId, the joined keys of its dishes]` pairs. Reads each copy once. */
+    async readDishKeys() {
+      const entries = [];
+      for (const id of await listRestaurantIds()) {
+        const keys = dishKeysById.get(id) ?? (await readCopy(id))?.dishKeys.join('') ?? '';
+        dishKeysById.set(id, keys);
+        entries.push([id, keys]);
+      }
+      return entries;
     },
 
     pinRestaurants: (restaurantIds) => boundedCache.setPinnedKeys(restaurantIds.flatMap(listKeys)),

@@ -8,7 +8,12 @@ import { subscribeToReconnect } from './connectionStore';
 export const REVIEWS_QUERY_SCOPE = 'reviews';
 
 /** The restaurants opened since launch. A stored copy shows at once and is then revalidated. */
-export function createRestaurantStore({ catalogStore, queryClient, restaurantCache }) {
+export function createRestaurantStore({
+  catalogStore,
+  queryClient,
+  restaurantCache,
+  savedCityStore,
+}) {
   /** The restaurant that `loadRestaurant` has just fetched, so its screen needs no request. */
   let prefetchedId = null;
 
@@ -95,8 +100,10 @@ export function createRestaurantStore({ catalogStore, queryClient, restaurantCac
     await restaurantCache.removeRestaurant(restaurantId).catch(() => {});
   }
 
-  function readStoredCopy(restaurantId) {
-    return restaurantCache.readCopy(restaurantId);
+  async function readStoredCopy(restaurantId) {
+    const cachedCopy = await restaurantCache.readCopy(restaurantId);
+    const savedCopies = await savedCityStore.getState().readCopies(restaurantId);
+    return pickNewestCopy([cachedCopy, ...savedCopies]);
   }
 
   async function showStoredCopy(restaurantId) {

@@ -9,10 +9,12 @@ import { createClockStore, startMinuteTicks } from './clockStore';
 import { createConfirmationStore } from './confirmationStore';
 import { createConnectionStore, startConnectionMonitor } from './connectionStore';
 import { createFavoriteStore, startFavoriteCaching } from './favoriteStore';
+import { startLiveUpdates } from './liveUpdates';
 import { createLocationStore } from './locationStore';
 import { createRestaurantStore, startRestaurantSync } from './restaurantStore';
 import { createReviewQueueStore } from './reviewQueueStore';
 import { createReviewSenderStore, startReviewSender } from './reviewSenderStore';
+import { createSavedCityStore, startSavedCitySync } from './savedCityStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createTableStore } from './tableStore';
@@ -28,6 +30,7 @@ const STORE_FACTORIES = {
   settingsStore: createSettingsStore,
   sessionStore: createSessionStore,
   catalogStore: createCatalogStore,
+  savedCityStore: createSavedCityStore,
   restaurantStore: createRestaurantStore,
   favoriteStore: createFavoriteStore,
   tableStore: createTableStore,
@@ -40,6 +43,8 @@ const BACKGROUND_TASKS = [
   startMinuteTicks,
   startConnectionMonitor,
   startCatalogSync,
+  startSavedCitySync,
+  startLiveUpdates,
   startRestaurantSync,
   startFavoriteCaching,
   startReviewSender,

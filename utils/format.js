@@ -27,6 +27,25 @@ export function formatWeight(t, { weight, unit }) {
   return `${formatDecimal(t, weight)}\u00A0${t(`format.units.${unit}`)}`;
 }
 
+/** Keeps one decimal below 10. */
+function formatApproximately(t, value) {
+  return value < 10
+    ? formatDecimal(t, Math.round(value * 10) / 10)
+    : formatInteger(Math.round(value));
+}
+
+export function formatDistance(t, meters) {
+  const roundedMeters = Math.round(meters / 10) * 10;
+  if (roundedMeters < 1000) return t('format.meters', { value: roundedMeters });
+  return t('format.kilometers', { value: formatApproximately(t, meters / 1000) });
+}
+
+export function formatByteCount(t, byteCount) {
+  const kilobytes = Math.ceil(byteCount / 1000);
+  if (kilobytes < 1000) return t('format.kilobytes', { value: kilobytes });
+  return t('format.megabytes', { value: formatApproximately(t, kilobytes / 1000) });
+}
+
 /** Groups a stored number, `+998` and nine digits, as 2-3-2-2. */
 export function formatPhone(phone) {
   return phone.replace(/^(\+998)(\d{2})(\d{3})(\d{2})(\d{2})$/, '$1 $2 $3 $4 $5');

@@ -17,3 +17,27 @@ export function pickNewestCopy(copies) {
     getEditTime(second) - getEditTime(first) || second.fetchedAt - first.fetchedAt;
   return copies.filter(Boolean).sort(compareCopies)[0] ?? null;
 }
+
+export function listPhotoIds(restaurant) {
+  const itemPhotoIds = listMenuItems(restaurant).map((item) => item.photo);
+  return [...restaurant.photos, ...itemPhotoIds.filter(Boolean)];
+}
+
+const SUMMARY_FIELDS = [
+  'id',
+  'name',
+  'categoryId',
+  'cityId',
+  'district',
+  'lat',
+  'lng',
+  'coverPhoto',
+  'hours',
+  'ratingAvg',
+  'ratingCount',
+];
+
+/** Reduces a `RestaurantDetail` to its `RestaurantSummary`. */
+export function getSummary(restaurant) {
+  return Object.fromEntries(SUMMARY_FIELDS.map((name) => [name, restaurant[name]]));
+}

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { StyleSheet } from 'react-native';
 import { BrandHeader } from '../../Components/BrandHeader';
+import { ListRow } from '../../Components/ListRow';
 import { Screen } from '../../Components/Screen';
 import { ScreenScrollView } from '../../Components/ScreenScrollView';
 import { Text } from '../../Components/Text';
@@ -8,13 +9,14 @@ import { LANGUAGE_NAMES, LANGUAGES } from '../../constants/languages';
 import { useStyles } from '../../context/ThemeContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AccountRow } from './AccountRow';
+import { ClearCacheRow } from './ClearCacheRow';
 import { PreferenceRow } from './PreferenceRow';
 import { PrivacyRow } from './PrivacyRow';
 import { UnsentReviewsRow } from './UnsentReviewsRow';
 
 const THEME_PREFERENCES = ['system', 'light', 'dark'];
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
@@ -42,7 +44,15 @@ export function SettingsScreen() {
         <Text role="heading" variant="heading" style={styles.heading}>
           {t('settings.offlineHeading')}
         </Text>
+        <ListRow
+          icon="download"
+          tone="success"
+          title={t('offline.savedCities.title')}
+          subtitle={t('offline.savedCities.subtitle')}
+          onPress={() => navigation.navigate('SavedCities')}
+        />
         <UnsentReviewsRow />
+        <ClearCacheRow />
 
         <Text role="heading" variant="heading" style={styles.heading}>
           {t('settings.moreHeading')}

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import express from 'express';
 import { createDatabase } from './database';
+import { createEventServer } from './events';
 import { createFaults } from './faults';
 import { addManagerRestaurantRoutes } from './managerRestaurantRoutes';
 import { addPublicRoutes } from './publicRoutes';
@@ -9,7 +10,7 @@ import { requireSession, sendProblem } from './responses';
 import { addReviewRoutes } from './reviewRoutes';
 import { addAccountRoutes } from './accountRoutes';
 
-/** Each receives `(router, database, httpServer)`. */
+/** Each receives `(router, database)`. */
 const ROUTE_MODULES = [
   // Diners
   addPublicRoutes,
@@ -50,13 +51,15 @@ export async function startFakeServer(clock) {
     .use(['/manager', '/curator', '/account'], requireSession(database))
     .use(router, (_request, response) => sendProblem(response, 404, 'not_found'))
     .listen(0, '127.0.0.1');
-  ROUTE_MODULES.forEach((addRoutes) => addRoutes(router, database, httpServer));
+  ROUTE_MODULES.forEach((addRoutes) => addRoutes(router, database));
+  const eventServer = createEventServer(httpServer);
   await once(httpServer, 'listening');
 
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
     database,
     ...faults.controls,
+    ...eventServer,
     /** Every request so far, as `{method, path, url, query, headers, body, response}`. */
     requests,
     /** @param {string} route A method and a path, such as `POST /reviews`. */
@@ -68,6 +71,7 @@ export async function startFakeServer(clock) {
     async close() {
       httpServer.close();
       httpServer.closeAllConnections();
+      eventServer.dropSockets();
       await once(httpServer, 'close');
     },
   };

@@ -4,9 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { appState } from '../../adapters/appState';
 import { clock } from '../../adapters/clock';
+import { imageCache } from '../../adapters/imageCache';
 import { location } from '../../adapters/location';
+import { createWebSocket } from '../../adapters/webSocket';
 import { IframeMap } from './IframeMap';
 import { appearance } from './appearance';
+import { fileStore } from './fileStore';
 import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
 import { network } from './network';
@@ -18,8 +21,11 @@ export const adapters = {
   appState,
   clock,
   createUuid: randomUUID,
+  createWebSocket,
+  fileStore,
   getLocales,
   haptics: { signalSelection() {}, signalSuccess() {} },
+  imageCache,
   keyValueStore: AsyncStorage,
   linkOpener,
   linkSharer,

@@ -1,16 +1,17 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
+import { HttpStatusCode } from 'axios';
+import { getPhotoUrl } from './photos';
 
 const REVIEW_PAGE_SIZE = 20;
-const NOT_MODIFIED = 304;
 
 /** Resolves to `{data, etag}`, or to `null` when `etag` is still current. */
 async function fetchIfModified(client, path, { etag, params }) {
   const { status, data, headers } = await client.get(path, {
     params,
     headers: { 'If-None-Match': etag },
-    validateStatus: (code) => code === 200 || code === NOT_MODIFIED,
+    validateStatus: (code) => code === HttpStatusCode.Ok || code === HttpStatusCode.NotModified,
   });
-  return status === NOT_MODIFIED ? null : { data, etag: headers.etag };
+  return status === HttpStatusCode.NotModified ? null : { data, etag: headers.etag };
 }
 
 /** @returns {Promise<{data: Schemas['RestaurantDetail'], etag: string} | null>} */
@@ -32,4 +33,33 @@ export function fetchReviewPage(client, restaurantId, { cursor, etag }) {
 /** The link to share. It has no table token, and opens the app or the HTML menu. */
 export function getRestaurantPageUrl(serverUrl, restaurantId) {
   return `${serverUrl}/r/${restaurantId}`;
+}
+
+/** Resolves to a page of summaries with `matchedItems`, best match first. */
+export async function fetchSearchPage(
+  client,
+  { text, cityId, categoryId, minRating },
+  { cursor, signal },
+) {
+  const params = { q: text, city: cityId, category: categoryId, minRating, cursor };
+  return (await client.get('/restaurants', { params, signal })).data;
+}
+
+/** @returns {Promise<Schemas['CityRestaurants']>} */
+export async function fetchCityPage(client, cityId, { cursor, limit, signal }) {
+  const params = { cursor, limit };
+  return (await client.get(`/cities/${cityId}/restaurants`, { params, signal })).data;
+}
+
+/** Resolves to the JPEG's bytes, or to `null` when the photo has been deleted. */
+export async function fetchSmallPhoto(client, photoId, signal) {
+  const { status, data } = await client.get(
+    getPhotoUrl(client.defaults.baseURL, photoId, 'small'),
+    {
+      responseType: 'arraybuffer',
+      validateStatus: (code) => code === HttpStatusCode.Ok || code === HttpStatusCode.NotFound,
+      signal,
+    },
+  );
+  return status === HttpStatusCode.Ok ? new Uint8Array(data) : null;
 }

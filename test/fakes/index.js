@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { FakeMapView, fakeTileSource } from './MapView';
 import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
+import { createFakeFileStore } from './fileStore';
 import { createFakeKeyValueStore } from './keyValueStore';
 import { createFakePhotoPicker } from './photoPicker';
 import { FakeTimePicker } from './TimePicker';
+import { createWebSocket } from './webSocket';
 
 /** The adapters of a freshly installed app. Methods that start with `emit` are for tests. */
 export function createFakeAdapters({ now } = {}) {
@@ -19,8 +21,11 @@ export function createFakeAdapters({ now } = {}) {
     },
     clock: createFakeClock(now),
     createUuid: () => randomUUID(),
+    createWebSocket,
+    fileStore: createFakeFileStore(),
     getLocales: jest.fn(() => [{ languageCode: 'en' }]),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
+    imageCache: { clearImages: jest.fn(async () => {}) },
     keyValueStore: createFakeKeyValueStore(),
     linkOpener: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
     linkSharer: { shareLink: jest.fn(async () => {}) },

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../Components/Chip';
+import { ChipRow } from '../../Components/ChipRow';
+import { OptionSheet } from '../../Components/OptionSheet';
+import { useStyles } from '../../context/ThemeContext';
+import { useCatalogStore } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
+
+const MIN_RATINGS = [null, 3, 4, 4.5];
+
+export function FilterChips({ criteria, onChange }) {
+  const { categoryId, minRating, isOpenNow, isNearestFirst } = criteria;
+  const { t, localize } = useTranslation();
+  const styles = useStyles(createStyles);
+  const categories = useCatalogStore((catalog) => catalog.categories);
+  const [isRatingSheetOpen, setIsRatingSheetOpen] = useState(false);
+  const getRatingLabel = (rating) => (rating ? `${rating}+` : t('home.filters.anyRating'));
+
+  return (
+    <View style={styles.rows}>
+      <ChipRow>
+        <Chip
+          label={t('home.filters.allCategories')}
+          isSelected={categoryId === null}
+          onPress={() => onChange({ categoryId: null })}
+        />
+        {categories.map(({ id, names, icon }) => (
+          <Chip
+            key={id}
+            label={localize(names)}
+            icon={icon}
+            isSelected={id === categoryId}
+            onPress={() => onChange({ categoryId: id === categoryId ? null : id })}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        <Chip
+          role="button"
+          label={getRatingLabel(minRating)}
+          icon="star"
+          iconColor="star"
+          trailingIcon="chevron-down"
+          isSelected={minRating !== null}
+          onPress={() => setIsRatingSheetOpen(true)}
+        />
+        <Chip
+          role="checkbox"
+          label={t('home.filters.openNow')}
+          isSelected={isOpenNow}
+          onPress={() => onChange({ isOpenNow: !isOpenNow })}
+        />
+        <Chip
+          role="checkbox"
+          label={t('home.filters.nearest')}
+          icon="near-me"
+          isSelected={isNearestFirst}
+          onPress={() => onChange({ isNearestFirst: !isNearestFirst })}
+        />
+      </ChipRow>
+      <OptionSheet
+        title={t('home.filters.minRating')}
+        options={MIN_RATINGS.map((value) => ({ value, label: getRatingLabel(value) }))}
+        value={minRating}
+        onChange={(value) => onChange({ minRating: value })}
+        isOpen={isRatingSheetOpen}
+        onClose={() => setIsRatingSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => StyleSheet.create({ rows: { paddingVertical: spacing.sm } });

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { BrandHeader } from '../../Components/BrandHeader';
+import { IconButton } from '../../Components/IconButton';
+import { OfflineBanner } from '../../Components/OfflineBanner';
+import { Row } from '../../Components/Row';
+import { SearchField } from '../../Components/SearchField';
+import { useStyles } from '../../context/ThemeContext';
+import { useCatalogStore } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
+import { CityPicker } from './CityPicker';
+
+export function HomeHeader({ criteria: { text, isFavoritesOnly }, onChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const lastSyncAt = useCatalogStore((catalog) => catalog.lastSyncAt);
+
+  return (
+    <>
+      <BrandHeader>
+        <Row justify="space-between" style={styles.titleRow}>
+          <CityPicker onCityChange={() => onChange({ isFavoritesOnly: false })} />
+          <IconButton
+            role="checkbox"
+            aria-checked={isFavoritesOnly}
+            label={t('home.favorites.title')}
+            icon={isFavoritesOnly ? 'heart' : 'heart-outline'}
+            color={isFavoritesOnly ? 'primary' : 'onPrimary'}
+            background={isFavoritesOnly ? 'onPrimary' : 'onPrimaryOverlay'}
+            onPress={() => onChange({ isFavoritesOnly: !isFavoritesOnly })}
+          />
+        </Row>
+        <SearchField
+          label={t('home.search')}
+          value={text}
+          onChangeText={(newText) => onChange({ text: newText })}
+        />
+      </BrandHeader>
+      <OfflineBanner fetchedAt={lastSyncAt} style={styles.banner} />
+    </>
+  );
+}
+
+const createStyles = ({ radii, spacing }) =>
+  StyleSheet.create({
+    titleRow: { marginBottom: spacing.md },
+    // Continues under the header's rounded corners.
+    banner: { zIndex: -1, marginTop: -radii.xl, paddingTop: radii.xl + spacing.sm },
+  });

@@ -1,0 +1,1 @@
+export const createWebSocket = (url) => new WebSocket(url);

@@ -1,0 +1,75 @@
+import { getDistanceMeters } from './distance';
+import { isOpenAt } from './openStatus';
+import { listMenuItems } from './restaurantCopies';
+import { createMatcher, createSearchKey } from './searchText';
+import { getTashkentTime } from './tashkentTime';
+
+const MATCHED_ITEM_MAX_COUNT = 3;
+
+/**
+ * An absent value does not restrict.
+ * @typedef {object} Filters
+ * @property {string | null} [cityId]
+ * @property {string | null} [categoryId]
+ * @property {number | null} [minRating] Leaves out unrated restaurants.
+ * @property {number | null} [openAt] A time in milliseconds. Leaves out unknown hours.
+ * @property {Set<string> | null} [allowedIds]
+ */
+
+/** @param {Filters} filters */
+export function filterRestaurants(restaurants, filters) {
+  const { cityId, categoryId, minRating, openAt, allowedIds } = filters;
+  const localTime = openAt && getTashkentTime(openAt);
+  return restaurants.filter(
+    (restaurant) =>
+      (!cityId || restaurant.cityId === cityId) &&
+      (!categoryId || restaurant.categoryId === categoryId) &&
+      (!minRating || (restaurant.ratingAvg ?? 0) >= minRating) &&
+      (!allowedIds || allowedIds.has(restaurant.id)) &&
+      (!localTime || (restaurant.hours !== null && isOpenAt(restaurant.hours, localTime))),
+  );
+}
+
+/** Returns `getSearchKey(summary)`: its name, its district and its category in every language. */
+export function createSearchKeyGetter(categories) {
+  const categoryKeys = new Map(
+    categories.map(({ id, names }) => [id, createSearchKey(Object.values(names).join(' '))]),
+  );
+  return (summary) => summary.searchKey + (categoryKeys.get(summary.categoryId) ?? '');
+}
+
+function sortByDistance(restaurants, position) {
+  return restaurants
+    .map((restaurant) => ({ restaurant, meters: getDistanceMeters(position, restaurant) }))
+    .sort((first, second) => first.meters - second.meters)
+    .map(({ restaurant }) => restaurant);
+}
+
+/**
+ * Returns the `restaurants` that match `text`, then the other `dishMatches`. Both groups pass
+ * `filters`, and each is ordered by distance when `position` is set.
+ */
+export function searchRestaurants(
+  restaurants,
+  { text, getSearchKey, filters, dishMatches, position },
+) {
+  const isMatch = createMatcher(text);
+  const nameMatches = filterRestaurants(restaurants, filters).filter((restaurant) =>
+    isMatch(getSearchKey(restaurant)),
+  );
+  const otherMatches = new Map(
+    filterRestaurants(dishMatches, filters).map((match) => [match.id, match]),
+  );
+  nameMatches.forEach(({ id }) => otherMatches.delete(id));
+
+  const orderGroup = (group) => (position ? sortByDistance(group, position) : group);
+  return orderGroup(nameMatches).concat(orderGroup([...otherMatches.values()]));
+}
+
+/** As on the server, the query's words that `restaurantKey` lacks must all be in one dish. */
+export function findMatchedItems(copy, restaurantKey, isMatch) {
+  const sharedKey = isMatch(restaurantKey) ? '' : restaurantKey;
+  return listMenuItems(copy.restaurant)
+    .filter((_, index) => isMatch(sharedKey + copy.dishKeys[index]))
+    .slice(0, MATCHED_ITEM_MAX_COUNT);
+}
