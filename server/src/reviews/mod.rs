@@ -2,6 +2,7 @@
 
 mod answers;
 mod create;
+mod curator;
 mod feedback;
 pub mod inbox;
 mod moderation;
@@ -21,7 +22,7 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(moderation::report_review))
         .routes(routes!(inbox::list_manager_reviews))
         .routes(routes!(feedback::get_feedback))
-        .routes(routes!(moderation::list_curator_reviews))
+        .routes(routes!(curator::list_curator_reviews))
         .routes(routes!(moderation::hide_review))
         .routes(routes!(moderation::keep_review))
         .routes(routes!(moderation::restore_review))

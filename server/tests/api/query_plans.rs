@@ -26,14 +26,14 @@ async fn explain_second_page(app: &TestApp, client: &TestServer, path: &str) -> 
     app.explain_request(request).await
 }
 
-/// Returns a restaurant with two reviews, and the id of their table.
+/// Returns a restaurant with two reported reviews, and the id of their table.
 async fn create_reviewed_restaurant(app: &TestApp) -> (TestRestaurant<'_>, String) {
     let restaurant = app.create_approved_restaurant(json!({})).await;
     let table = restaurant.create_table("T1").await;
     for _ in 0..2 {
-        restaurant
-            .create_review(json!({ "tableToken": table["token"] }))
-            .await;
+        let review = json!({ "tableToken": table["token"] });
+        let review_id = restaurant.create_review(review).await;
+        restaurant.report_review(&review_id).await;
     }
     (restaurant, get_id(&table))
 }
@@ -138,7 +138,7 @@ async fn review_lists_seek_by_their_narrowest_filter_and_the_cursor() {
         ),
         (
             curator,
-            "/curator/reviews?status=visible".to_owned(),
+            "/curator/reviews?status=reported".to_owned(),
             "status=?",
         ),
         (
@@ -148,7 +148,7 @@ async fn review_lists_seek_by_their_narrowest_filter_and_the_cursor() {
         ),
         (
             curator,
-            format!("/curator/reviews?restaurantId={id}&status=visible"),
+            format!("/curator/reviews?restaurantId={id}&status=reported"),
             "restaurant_id=? AND status=?",
         ),
     ];

@@ -143,6 +143,27 @@ async fn curator_lists_one_restaurants_reviews_with_the_hidden_ones() {
 }
 
 #[tokio::test]
+async fn total_count_follows_the_status_and_the_restaurant() {
+    let app = TestApp::new().await;
+    let (other, hidden_id) = create_reviewed_restaurant(&app).await;
+    other.hide_review(&hidden_id).await;
+    let (restaurant, reported_id) = create_reviewed_restaurant(&app).await;
+    restaurant.report_review(&reported_id).await;
+    let cases = [
+        ("", 4),
+        ("status=visible", 2),
+        ("status=hidden", 1),
+        (&format!("restaurantId={}", other.id), 2),
+        (&format!("restaurantId={}&status=visible", restaurant.id), 1),
+    ];
+
+    for (query, expected_count) in cases {
+        let list = read_curator_list(&restaurant, query).await;
+        assert_eq!(list["totalCount"], expected_count, "{query}");
+    }
+}
+
+#[tokio::test]
 async fn unknown_review_cannot_be_reported() {
     let app = TestApp::new().await;
 
