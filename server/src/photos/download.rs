@@ -1,8 +1,9 @@
+use std::io::ErrorKind;
+
 use axum::extract::rejection::PathRejection;
 use axum::extract::{Path, Request, State};
-use axum::http::{StatusCode, header};
+use axum::http::header;
 use axum::response::{IntoResponse, Response};
-use tower::ServiceExt;
 use tower_http::services::ServeFile;
 use uuid::Uuid;
 
@@ -18,25 +19,22 @@ const IMMUTABLE_CACHE_CONTROL: &str = "public, max-age=31536000, immutable";
     path = "/photos/{id}/{fileName}",
     tag = "public",
     params(("id" = Uuid, Path), ("fileName" = inline(PhotoSize), Path)),
-    responses(
-        (status = OK, content_type = "image/jpeg"),
-        (status = PARTIAL_CONTENT, content_type = "image/jpeg"),
-        (status = NOT_MODIFIED),
-    ),
+    responses((status = OK, content_type = "image/jpeg")),
 )]
 pub async fn get_photo_file(
     State(state): State<SharedState>,
     path: Result<Path<(Uuid, PhotoSize)>, PathRejection>,
-    request: Request,
 ) -> ApiResult<Response> {
     let Path((id, size)) = path.map_err(|_| ApiError::NotFound)?;
-    let service = ServeFile::new(state.photo_store.get_file_path(id, size));
-    let Ok(response) = service.oneshot(request).await;
-    match response.status() {
-        StatusCode::NOT_FOUND => Err(ApiError::NotFound),
-        StatusCode::OK | StatusCode::PARTIAL_CONTENT | StatusCode::NOT_MODIFIED => {
-            Ok(([(header::CACHE_CONTROL, IMMUTABLE_CACHE_CONTROL)], response).into_response())
-        }
-        _ => Ok(response.into_response()),
-    }
+    let mut service = ServeFile::new(state.photo_store.get_file_path(id, size));
+    // The files are small and immutable, so the client's range and conditional headers are ignored.
+    let response = match service.try_call(Request::new(())).await {
+        Err(error) if error.kind() == ErrorKind::NotFound => return Err(ApiError::NotFound),
+        result => result?,
+    };
+    let headers = [
+        (header::CACHE_CONTROL, IMMUTABLE_CACHE_CONTROL),
+        (header::ACCEPT_RANGES, "none"),
+    ];
+    Ok((headers, response).into_response())
 }

@@ -2,9 +2,9 @@
 
 use std::io::Cursor;
 
-use image::codecs::jpeg::JpegEncoder;
 use image::imageops::FilterType;
 use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage, Rgba};
+use jpeg_encoder::{ColorType, Encoder};
 use moxcms::{ColorProfile, DataColorSpace, Layout, TransformOptions};
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -12,7 +12,7 @@ use utoipa::ToSchema;
 use crate::error::{ApiError, ApiResult};
 use crate::limits::PHOTO_MAX_MEGAPIXELS;
 
-const JPEG_QUALITY: u8 = 78;
+const JPEG_QUALITY: u8 = 75;
 const PIXEL_MAX_COUNT: u64 = PHOTO_MAX_MEGAPIXELS as u64 * 1_000_000;
 /// Lowers the pixel limit for images with 16 bits per channel.
 const DECODED_MAX_BYTES: u64 = PIXEL_MAX_COUNT * 4;
@@ -75,9 +75,12 @@ pub fn encode_sizes(upload: &[u8]) -> ApiResult<PhotoFiles> {
     })
 }
 
+/// Unlike the encoder of `image`, this one subsamples chroma, which saves a quarter of the bytes.
 fn encode_jpeg(image: &DynamicImage) -> anyhow::Result<Vec<u8>> {
+    let (width, height) = (image.width().try_into()?, image.height().try_into()?);
     let mut jpeg = Vec::new();
-    image.write_with_encoder(JpegEncoder::new_with_quality(&mut jpeg, JPEG_QUALITY))?;
+    let encoder = Encoder::new(&mut jpeg, JPEG_QUALITY);
+    encoder.encode(&image.to_rgb8(), width, height, ColorType::Rgb)?;
     Ok(jpeg)
 }
 

@@ -1,4 +1,4 @@
-use axum::http::header::CACHE_CONTROL;
+use axum::http::header::{CACHE_CONTROL, IF_UNMODIFIED_SINCE, RANGE};
 use axum_test::TestResponse;
 use image::codecs::jpeg::JpegEncoder;
 use image::{ImageEncoder, ImageFormat, Rgb, RgbImage, Rgba, RgbaImage};
@@ -136,6 +136,21 @@ async fn file_is_served_as_an_immutable_jpeg() {
 
     assert_eq!(response.content_type(), "image/jpeg");
     response.assert_header(CACHE_CONTROL, "public, max-age=31536000, immutable");
+}
+
+#[tokio::test]
+async fn range_and_conditional_headers_are_ignored() {
+    let app = TestApp::new().await;
+    let id = app.create_user(Role::Manager).await.create_photo().await;
+    let headers = [
+        (RANGE, "bytes=99999999-"),
+        (IF_UNMODIFIED_SINCE, "Mon, 01 Jan 2001 00:00:00 GMT"),
+    ];
+
+    for (name, value) in headers {
+        let request = app.diner.get(&format!("/photos/{id}/small.jpg"));
+        request.add_header(name, value).await.assert_status_ok();
+    }
 }
 
 #[tokio::test]
