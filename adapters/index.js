@@ -4,7 +4,9 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { appState } from './appState';
+import { appLinks } from './appLinks';
 import { appearance } from './appearance';
+import { camera } from './camera';
 import { clock } from './clock';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
@@ -23,7 +25,9 @@ import { createWebSocket } from './webSocket';
 
 export const adapters = {
   appearance,
+  appLinks,
   appState,
+  camera,
   clock,
   createUuid: randomUUID,
   createWebSocket,

@@ -6,11 +6,11 @@ export const location = {
   hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
 
-  /** Rejects when location services are off. */
-  async getPosition() {
+  /** Rejects when location services are off. With `mayPrompt`, Android offers to turn them on. */
+  async getPosition({ mayPrompt }) {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: POSITION_MAX_AGE_MS })) ??
-      (await Location.getCurrentPositionAsync());
+      (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: mayPrompt }));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

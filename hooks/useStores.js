@@ -7,6 +7,7 @@ function createStoreHook(storeName) {
   };
 }
 
+export const useAppLinkStore = createStoreHook('appLinkStore');
 export const useCatalogStore = createStoreHook('catalogStore');
 export const useClockStore = createStoreHook('clockStore');
 export const useConfirmationStore = createStoreHook('confirmationStore');

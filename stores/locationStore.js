@@ -15,7 +15,9 @@ export function createLocationStore({ adapters }) {
     async updatePosition({ mayPrompt = true } = {}) {
       const { location } = adapters;
       const isGranted = await (mayPrompt ? location.requestPermission() : location.hasPermission());
-      const position = isGranted ? await location.getPosition().catch(() => null) : null;
+      const position = isGranted
+        ? await location.getPosition({ mayPrompt }).catch(() => null)
+        : null;
       const grantedStatus = position ? 'granted' : 'unavailable';
       const result = { status: isGranted ? grantedStatus : 'denied', position };
       set(result);

@@ -4,6 +4,7 @@ import { createHttpClient } from '../config/httpClient';
 import { createQueryClient } from '../config/queryClient';
 import { createBoundedCache, createDurableStore } from '../services/boundedCache';
 import { createRestaurantCache } from '../services/restaurantCache';
+import { createAppLinkStore, startAppLinkListener } from './appLinkStore';
 import { createCatalogStore, startCatalogSync } from './catalogStore';
 import { createClockStore, startMinuteTicks } from './clockStore';
 import { createConfirmationStore } from './confirmationStore';
@@ -24,6 +25,7 @@ import { createToastStore } from './toastStore';
 const STORE_FACTORIES = {
   toastStore: createToastStore,
   confirmationStore: createConfirmationStore,
+  appLinkStore: createAppLinkStore,
   clockStore: createClockStore,
   connectionStore: createConnectionStore,
   locationStore: createLocationStore,
@@ -41,6 +43,7 @@ const STORE_FACTORIES = {
 /** Each task receives the loaded runtime and returns a function that stops it. */
 const BACKGROUND_TASKS = [
   startMinuteTicks,
+  startAppLinkListener,
   startConnectionMonitor,
   startCatalogSync,
   startSavedCitySync,

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '../../constants/animations';
 import { TILE_SIZE } from '../../constants/map';
 import { useTheme } from '../../context/ThemeContext';
-import { containsPosition } from '../../utils/mapBounds';
+import { containsPosition } from '../../utils/mapGeometry';
 import { tileCache } from '../tileCache';
 import { NativeMarker } from './NativeMarker';
 

@@ -5,9 +5,10 @@ import { startProcess } from './processes.mjs';
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Returns the variables that the dev entry point reads. */
-export function getAppVariables({ serverUrl, demoTables }) {
+export function getAppVariables({ serverUrl, tileServerUrl, demoTables }) {
   return {
     EXPO_PUBLIC_SERVER_URL: serverUrl,
+    EXPO_PUBLIC_TILE_SERVER_URL: tileServerUrl,
     EXPO_PUBLIC_DEMO_TABLES: JSON.stringify(demoTables),
   };
 }

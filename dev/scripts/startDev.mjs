@@ -1,4 +1,4 @@
-// Starts the real server on the demo data, an SMTP sink that prints mail, and Expo.
+// Starts the real server on the demo data, an SMTP sink that prints mail, a tile server and Expo.
 //   --localhost    listens on loopback only, so a phone cannot connect
 //   --server-only  does not start Expo
 // REACT_NATIVE_PACKAGER_HOSTNAME overrides the detected LAN address.
@@ -12,6 +12,7 @@ import { ROOT_DIRECTORY } from '../launcher/paths.mjs';
 import { buildServer, startServer } from '../launcher/server.mjs';
 import { printMessage, startSmtpSink } from '../launcher/smtpSink.mjs';
 import { TEST_LOGINS } from '../launcher/testLogins.mjs';
+import { startTileServer } from '../tileServer/index.mjs';
 
 const SERVER_PORT = 8080;
 const EXPO_PORT = 8081;
@@ -66,7 +67,12 @@ const urlRows = [
   ['Table link', demoTables[0].url],
 ];
 if (!options['server-only']) {
-  const appVariables = getAppVariables({ serverUrl: server.url, demoTables });
+  const tileServer = await startTileServer({ bindHost, publicHost });
+  const appVariables = getAppVariables({
+    serverUrl: server.url,
+    tileServerUrl: tileServer.url,
+    demoTables,
+  });
   services.push(startExpo({ publicHost, port: expoPort, appVariables }));
   urlRows.push(['Browser preview', `http://localhost:${expoPort}`]);
   if (lanAddress) urlRows.push(['Phone (Expo Go)', `exp://${lanAddress}:${expoPort}`]);

@@ -8,8 +8,10 @@ import { imageCache } from '../../adapters/imageCache';
 import { location } from '../../adapters/location';
 import { createWebSocket } from '../../adapters/webSocket';
 import { IframeMap } from './IframeMap';
+import { appLinks } from './appLinks';
 import { appearance } from './appearance';
 import { fileStore } from './fileStore';
+import { camera } from './camera';
 import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
 import { network } from './network';
@@ -18,7 +20,9 @@ import { TimePicker } from './TimePicker';
 
 export const adapters = {
   appearance,
+  appLinks,
   appState,
+  camera,
   clock,
   createUuid: randomUUID,
   createWebSocket,

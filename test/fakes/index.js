@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FakeMapView, fakeTileSource } from './MapView';
+import { createFakeCamera } from './camera';
 import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
 import { createFakeFileStore } from './fileStore';
@@ -11,14 +12,21 @@ import { createWebSocket } from './webSocket';
 /** The adapters of a freshly installed app. Methods that start with `emit` are for tests. */
 export function createFakeAdapters({ now } = {}) {
   const foregroundEvents = createEventSource();
+  const urlEvents = createEventSource();
   const connectEvents = createEventSource();
 
   return {
     appearance: { applyThemePreference: jest.fn() },
+    appLinks: {
+      getInitialUrl: jest.fn(async () => null),
+      subscribeToUrl: urlEvents.subscribe,
+      emitUrl: urlEvents.emit,
+    },
     appState: {
       subscribeToForeground: foregroundEvents.subscribe,
       emitForeground: foregroundEvents.emit,
     },
+    camera: createFakeCamera(),
     clock: createFakeClock(now),
     createUuid: () => randomUUID(),
     createWebSocket,

@@ -1,0 +1,15 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+export function createFakeCamera() {
+  return {
+    hasPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async () => true),
+    ScannerView: (props) => <View testID="camera" {...props} />,
+  };
+}
+
+/** Shows a QR code with `text` to the camera for one frame. */
+export async function scanCode(text) {
+  await fireEventAsync(await screen.findByTestId('camera'), 'scan', text);
+}
