@@ -7,6 +7,10 @@ const BRAND_COLOR = '#C41E3A';
 
 const { serverHost, yandexTiles } = readReleaseSettings(process.env);
 
+// Both stores need an integer that rises with every upload.
+const [major, minor, patch] = version.split('.').map(Number);
+const buildNumber = major * 1_000_000 + minor * 1000 + patch;
+
 /** What iOS shows in its permission dialogs. Android has no such texts. */
 const PERMISSION_TEXTS = {
   en: require('./locales/en/permissions.json'),
@@ -43,12 +47,14 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     associatedDomains: [`applinks:${serverHost}`],
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     intentFilters: [
       {
         action: 'VIEW',

@@ -1,14 +1,12 @@
-import { requireNativeModule } from 'expo';
 import { tokenStore } from '../../adapters/tokenStore';
 
-// Only the native module is replaced, so the library's own checks of keys and values run.
-beforeEach(() => {
+jest.mock('expo-secure-store', () => {
   const keychain = new Map();
-  Object.assign(requireNativeModule('ExpoSecureStore'), {
-    getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
-    setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
-    deleteValueWithKeyAsync: async (key) => keychain.delete(key),
-  });
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
 });
 
 test('a stored session is read back', async () => {

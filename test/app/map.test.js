@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { TASHKENT_CENTER } from '../../constants/map';
 import { dragMap, getMapProps, pressMap } from '../fakes/MapView';
-import { openTab, pressButton, pressControl } from '../support/interactions';
+import { openTab, pressButton, pressControl, returnFromBackground } from '../support/interactions';
 import { createTestApp } from '../support/testApp';
 
 const DINER_POSITION = { lat: 41.326543, lng: 69.228761 };
@@ -17,12 +17,7 @@ async function createMapApp() {
     await openTab('Map');
   }
 
-  async function returnFromBackground() {
-    await act(async () => app.adapters.appState.emitForeground(false));
-    await act(async () => app.adapters.appState.emitForeground(true));
-  }
-
-  return { ...app, database: app.server.database, openMap, returnFromBackground };
+  return { ...app, database: app.server.database, openMap };
 }
 
 const findMarker = async (name) => within(await screen.findByTestId('map')).findByLabelText(name);
@@ -73,19 +68,19 @@ describe('location', () => {
     });
 
     test('the bar goes away once the diner has allowed it in the settings', async () => {
-      const { adapters, returnFromBackground } = await openRefusedMap();
+      const { adapters } = await openRefusedMap();
       adapters.location.hasPermission.mockResolvedValue(true);
 
-      await returnFromBackground();
+      await returnFromBackground(adapters);
 
       await expectCenter(DINER_POSITION);
       expect(screen.queryByText(LOCATION_BAR)).toBeNull();
     });
 
     test('returning to the app does not ask again', async () => {
-      const { adapters, returnFromBackground } = await openRefusedMap();
+      const { adapters } = await openRefusedMap();
 
-      await returnFromBackground();
+      await returnFromBackground(adapters);
 
       expect(adapters.location.requestPermission).toHaveBeenCalledTimes(1);
     });
@@ -102,13 +97,13 @@ describe('location', () => {
   });
 
   test('returning to the app leaves the map where it is', async () => {
-    const { adapters, openMap, returnFromBackground } = await createMapApp();
+    const { adapters, openMap } = await createMapApp();
     await openMap();
     await expectCenter(DINER_POSITION);
     adapters.location.hasPermission.mockResolvedValue(true);
     adapters.location.getPosition.mockResolvedValue({ lat: 41.3, lng: 69.3 });
 
-    await returnFromBackground();
+    await returnFromBackground(adapters);
 
     await expectCenter(DINER_POSITION);
   });
@@ -242,10 +237,10 @@ describe('the mini-card', () => {
   });
 
   test('closes when the restaurant leaves the guide', async () => {
-    const { database, restaurant, returnFromBackground } = await openMiniCard();
+    const { adapters, database, restaurant } = await openMiniCard();
     database.updateRestaurant(restaurant, { status: 'hidden' });
 
-    await returnFromBackground();
+    await returnFromBackground(adapters);
 
     await waitFor(() => expect(screen.queryAllByTestId('mini-card').length).toBe(0));
   });
