@@ -43,5 +43,7 @@ test('without a recent position, a new fix is taken', async () => {
 test("a silent update does not show Android's dialog for location services", async () => {
   await location.getPosition({ mayPrompt: false });
 
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ mayShowUserSettingsDialog: false });
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    mayShowUserSettingsDialog: false,
+  });
 });

@@ -10,7 +10,10 @@ import { createTileSource } from '../../adapters/tileSource';
 jest.mock('react-native-maps', () => require('../fakes/nativeMaps'));
 jest.mock('react-native-webview', () => require('../fakes/webView'));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
-jest.mock('react-native-reanimated', () => ({ ...require('react-native-reanimated/mock'), useReducedMotion: () => false }));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 
 const CAMERA = { center: { lat: 41.3, lng: 69.2 }, zoom: 12 };
 const TILE_LAYER = { id: 'ru_RU', urlTemplate: 'https://tiles.test/{z}/{x}/{y}' };
@@ -28,14 +31,19 @@ function renderMap(MapView, overrides) {
     ...overrides,
   };
   render(<MapView {...props} />);
-  return { ...props, updateProps: (changes) => screen.rerender(<MapView {...props} {...changes} />) };
+  return {
+    ...props,
+    updateProps: (changes) => screen.rerender(<MapView {...props} {...changes} />),
+  };
 }
 
 describe('the WebView map', () => {
   const getWebView = () => screen.UNSAFE_getByType(WebView).instance;
   const listCommands = () => getWebView().postMessage.mock.calls.map(([json]) => JSON.parse(json));
   const emitPageEvent = (type, payload) =>
-    fireEventAsync(screen.getByTestId('web-view'), 'message', { nativeEvent: { data: JSON.stringify({ type, payload }) } });
+    fireEventAsync(screen.getByTestId('web-view'), 'message', {
+      nativeEvent: { data: JSON.stringify({ type, payload }) },
+    });
 
   test('sends nothing before the page is ready', () => {
     renderMap(WebViewMap);
@@ -148,7 +156,9 @@ describe('the MapKit map', () => {
     const { onPress } = renderMap(NativeMap);
     const coordinate = { latitude: 41, longitude: 69 };
 
-    await fireEventAsync.press(screen.getByTestId('map-kit'), { nativeEvent: { coordinate, action: 'marker-press' } });
+    await fireEventAsync.press(screen.getByTestId('map-kit'), {
+      nativeEvent: { coordinate, action: 'marker-press' },
+    });
     await fireEventAsync.press(screen.getByTestId('map-kit'), { nativeEvent: { coordinate } });
 
     expect(onPress.mock.calls).toEqual([[{ lat: 41, lng: 69 }]]);
@@ -157,7 +167,10 @@ describe('the MapKit map', () => {
   test("without a key, hides Apple's map and requests nothing", () => {
     renderMap(NativeMap, { tileLayer: null });
 
-    expect(screen.getByTestId('url-tile').props).toMatchObject({ shouldReplaceMapContent: true, offlineMode: true });
+    expect(screen.getByTestId('url-tile').props).toMatchObject({
+      shouldReplaceMapContent: true,
+      offlineMode: true,
+    });
   });
 });
 

@@ -4,7 +4,9 @@ import { appState } from '../../adapters/appState';
 import { appearance } from '../../adapters/appearance';
 import { network } from '../../adapters/network';
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 
 const WIFI = { isConnected: true, type: 'WIFI' };
 const CELLULAR = { isConnected: true, type: 'CELLULAR' };

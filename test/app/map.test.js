@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { TASHKENT_CENTER } from '../../constants/map';
 import { dragMap, getMapProps, pressMap } from '../fakes/MapView';
 import { openTab, pressButton, pressControl, returnFromBackground } from '../support/interactions';
@@ -163,7 +163,12 @@ describe('pins', () => {
 
   test('a pin shows the rating and the icon of the category', async () => {
     const { database, openMap } = await createMapApp();
-    database.addRestaurant({ ...NEARBY_RESTAURANT, categoryId: 'teahouse', ratingAvg: 4, ratingCount: 2 });
+    database.addRestaurant({
+      ...NEARBY_RESTAURANT,
+      categoryId: 'teahouse',
+      ratingAvg: 4,
+      ratingCount: 2,
+    });
 
     await openMap();
 
@@ -208,7 +213,11 @@ describe('pins', () => {
 describe('the mini-card', () => {
   async function openMiniCard() {
     const app = await createMapApp();
-    const restaurant = app.database.addRestaurant({ ...NEARBY_RESTAURANT, ratingAvg: 4.5, ratingCount: 2 });
+    const restaurant = app.database.addRestaurant({
+      ...NEARBY_RESTAURANT,
+      ratingAvg: 4.5,
+      ratingCount: 2,
+    });
     await app.openMap();
     await pressMarker('Chorsu Somsa');
     return { ...app, restaurant, card: await screen.findByTestId('mini-card') };

@@ -10,7 +10,10 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 // jest-expo has no working mock of these libraries' native modules.
 jest.mock('react-native-maps', () => require('../fakes/nativeMaps'));
 jest.mock('react-native-webview', () => require('../fakes/webView'));
-jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }), getForegroundPermissionsAsync: async () => ({ granted: false }) }));
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: async () => ({ granted: false }),
+  getForegroundPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 
 test("the production entry runs on the phone's adapters", async () => {

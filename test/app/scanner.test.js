@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildItem, buildSection } from '../../dev/fakeServer/builders';
 import { scanCode } from '../fakes/camera';
-import { openTab, pressButton, pressControl, pressRadio, returnFromBackground } from '../support/interactions';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  pressRadio,
+  returnFromBackground,
+} from '../support/interactions';
 import { createTestApp } from '../support/testApp';
 
 const DISH_NAME = 'Tandir somsa';
@@ -20,7 +26,12 @@ async function createScannerApp(options) {
     await openTab('Scan');
   }
 
-  return { ...app, openScanner, restaurantId: id, tableUrl: `${app.server.url}/r/${id}?t=${TABLE_TOKEN}` };
+  return {
+    ...app,
+    openScanner,
+    restaurantId: id,
+    tableUrl: `${app.server.url}/r/${id}?t=${TABLE_TOKEN}`,
+  };
 }
 
 describe('the camera', () => {
@@ -142,7 +153,9 @@ describe('a table code', () => {
     await openTab('Settings');
     endDelay();
 
-    await waitFor(async () => expect((await adapters.keyValueStore.getAllKeys()).join()).toContain(restaurantId));
+    await waitFor(async () =>
+      expect((await adapters.keyValueStore.getAllKeys()).join()).toContain(restaurantId),
+    );
     expect(screen.getByText('Language')).toBeVisible();
     expect(adapters.haptics.signalSuccess).not.toHaveBeenCalled();
   });
@@ -215,7 +228,9 @@ describe('messages', () => {
     await scanCode(tableUrl);
 
     await screen.findByText(DISH_NAME);
-    expect(server.findRequests(route).filter(({ response }) => response?.status === 500)).toHaveLength(1);
+    expect(
+      server.findRequests(route).filter(({ response }) => response?.status === 500),
+    ).toHaveLength(1);
   });
 });
 

@@ -9,7 +9,11 @@ async function expectMenuWithTable(page) {
   await expect(page.getByText('Table attached')).toBeVisible();
 }
 
-test('acceptance check 6: the code of table T5 opens the menu with its table', async ({ openApp, page, t }) => {
+test('acceptance check 6: the code of table T5 opens the menu with its table', async ({
+  openApp,
+  page,
+  t,
+}) => {
   await openApp();
   await openScanner(page, t);
 
@@ -19,7 +23,11 @@ test('acceptance check 6: the code of table T5 opens the menu with its table', a
   await expectMenuWithTable(page);
 });
 
-test('acceptance check 7: an unrelated code is not a restaurant code', async ({ openApp, page, t }) => {
+test('acceptance check 7: an unrelated code is not a restaurant code', async ({
+  openApp,
+  page,
+  t,
+}) => {
   await openApp();
   await openScanner(page, t);
 

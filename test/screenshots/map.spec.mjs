@@ -1,4 +1,9 @@
-import { allowLocation, denyPermissions, openMap, rewriteCatalog } from '../e2e/support/mapSteps.mjs';
+import {
+  allowLocation,
+  denyPermissions,
+  openMap,
+  rewriteCatalog,
+} from '../e2e/support/mapSteps.mjs';
 import { EXTREME_NAME } from './extremeRestaurant.mjs';
 import { expect, test } from './fixtures.mjs';
 
@@ -26,7 +31,9 @@ test('map with location refused', async ({ backend, captureScreen, openApp, page
 test('map without a key', async ({ captureScreen, openApp, page, t }) => {
   await allowLocation(page, { lat: 41.315, lng: 69.275 });
   await rewriteCatalog(page, (items) =>
-    items.map((item, index) => (index < 3 ? { ...item, name: EXTREME_NAME, coverPhoto: null, lat: 41.326, lng: 69.27 } : item)),
+    items.map((item, index) =>
+      index < 3 ? { ...item, name: EXTREME_NAME, coverPhoto: null, lat: 41.326, lng: 69.27 } : item,
+    ),
   );
   await openApp({ hasTiles: false });
   const map = await openMap(page, t);
@@ -45,7 +52,13 @@ test('map abroad, while loading', async ({ captureScreen, openApp, page, t }) =>
   await captureScreen('map-abroad-loading');
 });
 
-test('map on a first launch without a connection', async ({ backend, captureScreen, openApp, page, t }) => {
+test('map on a first launch without a connection', async ({
+  backend,
+  captureScreen,
+  openApp,
+  page,
+  t,
+}) => {
   await denyPermissions(page);
   await page.route(`${backend.url}/**`, (route) => route.abort());
   await openApp({ hasTiles: false });

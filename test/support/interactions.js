@@ -1,5 +1,5 @@
 // What a user does. Each function waits for its element to appear.
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -23,4 +23,10 @@ export async function openTab(name) {
   // Paper's tab bar ignores presses until it has been measured.
   await fireEventAsync(bar, 'layout', { nativeEvent: { layout: { width: 400, height: 80 } } });
   await fireEventAsync.press(within(bar).getByLabelText(name));
+}
+
+/** Switches to another app, such as the system settings, and back. */
+export async function returnFromBackground(adapters) {
+  await act(async () => adapters.appState.emitForeground(false));
+  await act(async () => adapters.appState.emitForeground(true));
 }

@@ -18,7 +18,8 @@ describe('with 2,500 restaurants in view, at any zoom', () => {
   const clusterLists = fc
     .double({ min: MIN_ZOOM, max: MAX_ZOOM + 2, noNaN: true })
     .map((zoom) => findClusters({ bounds: COUNTRY_BOUNDS, zoom }));
-  const assertProperty = (predicate) => fc.assert(fc.property(clusterLists, predicate), { seed: 1, numRuns: 30 });
+  const assertProperty = (predicate) =>
+    fc.assert(fc.property(clusterLists, predicate), { seed: 1, numRuns: 30 });
 
   test('there are fewer than 150 clusters', () => {
     assertProperty((clusters) => {
@@ -48,7 +49,10 @@ test('the expansion camera separates the restaurants of a cluster', () => {
 });
 
 test('restaurants a few metres apart have no expansion camera', () => {
-  const neighbours = [{ lat: 41, lng: 69 }, { lat: 41.00005, lng: 69 }];
+  const neighbours = [
+    { lat: 41, lng: 69 },
+    { lat: 41.00005, lng: 69 },
+  ];
 
   expect(findExpansionCamera(neighbours, 12)).toBeNull();
 });

@@ -14,7 +14,10 @@ test.each([
 });
 
 test.each(['', '?t=', '?t=short', '?t=3tZy%00sxZ'])('the query "%s" attaches no table', (query) => {
-  expect(parseRestaurantLink(`${SERVER_URL}/r/${ID}${query}`, SERVER_URL)).toEqual({ restaurantId: ID, tableToken: null });
+  expect(parseRestaurantLink(`${SERVER_URL}/r/${ID}${query}`, SERVER_URL)).toEqual({
+    restaurantId: ID,
+    tableToken: null,
+  });
 });
 
 test.each([
@@ -33,6 +36,9 @@ test.each([
   expect(parseRestaurantLink(text, SERVER_URL)).toBeNull();
 });
 
-test.each(['piyola://', 'piyola:///', `${SERVER_URL}/`])('an app link may start with %s', (prefix) => {
-  expect(parseAppLink(`${prefix}r/${ID}?t=3tZyUsxZ`, SERVER_URL)).toEqual(TABLE_LINK);
-});
+test.each(['piyola://', 'piyola:///', `${SERVER_URL}/`])(
+  'an app link may start with %s',
+  (prefix) => {
+    expect(parseAppLink(`${prefix}r/${ID}?t=3tZyUsxZ`, SERVER_URL)).toEqual(TABLE_LINK);
+  },
+);
