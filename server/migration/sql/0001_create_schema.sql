@@ -178,6 +178,7 @@ CREATE TABLE reviews (
     answers          TEXT NOT NULL,
     comment          TEXT
 );
+CREATE INDEX reviews_by_date ON reviews (created_at, id);
 CREATE INDEX reviews_by_restaurant ON reviews (restaurant_id, created_at, id);
 CREATE INDEX reviews_by_restaurant_and_status ON reviews (restaurant_id, status, created_at, id);
 CREATE INDEX reviews_by_device ON reviews (device_uid, restaurant_id, created_at);

@@ -187,3 +187,13 @@ async fn storing_a_review_reads_no_other_devices_review() {
     assert_plan_seeks(&plan, "(device_uid=? AND restaurant_id=? AND created_at>?)");
     assert!(!plan.contains("reviews_by_restaurant"), "{plan}");
 }
+
+#[tokio::test]
+async fn unfiltered_review_list_seeks_by_the_cursor() {
+    let app = TestApp::new().await;
+    let (restaurant, _) = create_reviewed_restaurant(&app).await;
+
+    let plan = explain_second_page(&app, &restaurant.curator.client, "/curator/reviews").await;
+
+    assert!(plan.contains("reviews_by_date ((created_at,id)<"), "{plan}");
+}
