@@ -5,7 +5,7 @@ const COMMENT_PROBABILITY = 0.85;
 const TABLE_PROBABILITY = 0.75;
 const OPTIONAL_ANSWER_PROBABILITY = 0.7;
 /** Reported reviews are inserted before this many newer ones. */
-const REPORTED_REVIEW_OFFSET = 6;
+const REPORTED_REVIEW_OFFSET = 14;
 
 /**
  * Returns a restaurant's reviews, oldest first, as the content fields of `POST /reviews` and the

@@ -1,33 +1,9 @@
 import { buildMenu } from './buildMenu.mjs';
 import { buildReviews } from './buildReviews.mjs';
-import { MANAGER_RESTAURANTS } from './content/managerRestaurants.mjs';
-import { REGIONAL_RESTAURANTS } from './content/regionalRestaurants.mjs';
-import { TASHKENT_RESTAURANTS } from './content/tashkentRestaurants.mjs';
+import { DEMO_RESTAURANTS } from './content/restaurants.mjs';
 import { memoizeByArguments } from './memoize.mjs';
 
 const WORKER_COUNT = 3;
-
-/** `owner` is a key of dev/testLogins.json. */
-export const DEMO_RESTAURANTS = Object.entries({
-  manager: MANAGER_RESTAURANTS,
-  tashkentOwner: TASHKENT_RESTAURANTS,
-  regionalOwner: REGIONAL_RESTAURANTS,
-}).flatMap(([owner, restaurants]) =>
-  restaurants.map((restaurant) => ({
-    owner,
-    status: 'approved',
-    language: 'uz',
-    priceFactor: 1,
-    gallery: [],
-    menu: {},
-    unavailableItems: [],
-    questionnaireVersions: [],
-    tableCount: 0,
-    ratingDistribution: [],
-    reportedReviews: [],
-    ...restaurant,
-  })),
-);
 
 /**
  * Creates every demo restaurant through the HTTP API, and returns the tables of the approved ones

@@ -22,7 +22,9 @@ export function startExpo({ publicHost, port, appVariables }) {
       REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Lazy bundles are addressed relative to dev/, and the app's modules are outside it.
+      EXPO_NO_METRO_LAZY: '1',
     },
   });
 }

@@ -1,10 +1,10 @@
 // Painted decoration for a round vessel of radius 440. The main band lies between 335 and 430.
 import {
+  getArcPositions,
   getCrescentOutline,
   getCurveOutline,
   getRingPositions,
   getSteps,
-  getArcPositions,
 } from './geometry.mjs';
 import { drawAt, drawCircle, drawEllipse, drawPath, drawRing, drawStroke } from './svg.mjs';
 
@@ -87,22 +87,22 @@ function drawRishtan() {
   ];
 }
 
-/** Rosettes in ochre and green on the brown glaze of Gijduvan. */
+/** Ochre and green rosettes on the brown glaze of Gijduvan. */
 function drawGijduvan() {
   const [brown, ochre, green, cream] = ['#3d1e0e', '#dc9f2c', '#35752f', '#f3e2b4'];
   const rosette = [
-    drawCircle(39, green),
-    drawMotifRing(12, 24, drawEllipse(12, 5, ochre)),
+    drawCircle(39, ochre),
+    drawMotifRing(12, 24, drawEllipse(12, 4.5, green)),
     drawCircle(12, brown),
     drawCircle(7, '#c04a22'),
     drawMotifRing(20, 41, drawCircle(2.4, cream)),
   ];
   const chevrons = getSteps(-28, 28, 5).map((x, index) =>
-    drawAt({ x }, drawStroke('M6 -16L-6 0L6 16', index % 2 ? '#c04a22' : cream, 5)),
+    drawAt({ x }, drawStroke('M6 -16L-6 0L6 16', index % 2 ? ochre : cream, 5)),
   );
   return [
     drawCircle(440, ochre),
-    drawCircle(424, brown),
+    drawCircle(424, '#5a2a10'),
     drawMotifRing(110, 431, drawEllipse(7, 2.6, brown)),
     drawMotifRing(17, 379, rosette),
     drawMotifRing(17, 379, chevrons, 0.5),

@@ -64,6 +64,8 @@ export function drawCloth(random, cloth, width, height) {
         { 'stroke-linecap': 'butt' },
       ),
     ),
+    // A layer of the ground colour lowers the contrast, so the food stands out.
+    fillCanvas(`${groundColor}50`),
     fillCanvas(weave),
     scatterPositions(random, 9, width / 2).map(({ x, y }) => [
       drawSoftSpot({ x, y, angle: -58 }, 520, 44, '#ffffff', 0.07),

@@ -6,7 +6,7 @@ export function parseColor(color) {
 }
 
 function mapChannels(color, callback) {
-  const bytes = parseColor(color).map((value) => Math.round(callback(value) * 255));
+  const bytes = parseColor(color).map((value, index) => Math.round(callback(value, index) * 255));
   return `#${Buffer.from(bytes).toString('hex')}`;
 }
 
@@ -17,4 +17,10 @@ export function darkenColor(color, amount) {
 
 export function lightenColor(color, amount) {
   return mapChannels(color, (value) => 1 - (1 - value) ** (1 + 1.5 * amount) * (1 - 0.3 * amount));
+}
+
+/** `ratio` is the share of `secondColor`, from 0 to 1. */
+export function mixColors(firstColor, secondColor, ratio) {
+  const secondChannels = parseColor(secondColor);
+  return mapChannels(firstColor, (value, index) => value + (secondChannels[index] - value) * ratio);
 }

@@ -5,7 +5,7 @@ const GALLERY_SIZE = { width: 1200, height: 760 };
  * the main dish. It stays near the centre, because cards crop a cover to a strip or a square.
  */
 export const LAYOUTS = {
-  menuItem: { width: 800, height: 800, slots: [[0, 0, 0.96]] },
+  menuItem: { width: 800, height: 800, slots: [[0, 0, 1]] },
   centered: {
     ...GALLERY_SIZE,
     slots: [

@@ -65,14 +65,14 @@ const BREAD_CENTER = createMaterial({
   shadow: 0,
 });
 const PUFF_PASTRY = createMaterial({
-  bevel: 17,
-  height: 32,
-  bump: 4,
-  relief: 12,
-  distortion: 7,
-  mottle: ['#9c440c', 0.3],
+  bevel: 26,
+  height: 50,
+  bump: 2.5,
+  relief: 5,
+  distortion: 6,
+  mottle: ['#9c440c', 0.33],
   edge: ['#f0c070', 0.5],
-  gloss: 0.55,
+  gloss: 0.6,
   shadow: 8,
 });
 
@@ -99,7 +99,7 @@ function drawSamsaPastry(random, position) {
     drawSolid(
       GLAZED_PASTRY,
       position,
-      drawShape(outline, '#e8a23c', [drawSoftSpot({}, 150, 150, '#b8540e', 1), layers, blisters]),
+      drawShape(outline, '#e8a23c', [drawSoftSpot({}, 185, 185, '#b44c08', 1), layers, blisters]),
     ),
     drawSesame(random, 36, 68, position),
     drawNigella(random, 22, 56, position),
@@ -117,15 +117,15 @@ export function drawSamsa(random) {
 }
 
 export function drawNon(random) {
-  const hole = drawCircle(3.6, '#7a3c10');
+  const hole = drawCircle(3, '#a86420');
   const stamp = [hole, drawMotifRing(6, 14, hole), drawMotifRing(12, 29, hole)];
   const rimOutline = [372, 178]
     .map((radius) => getBlobOutline(random, radius, radius, { jitter: 0.014, pointCount: 24 }))
     .join('');
   const crust = createRadialGradient({
     48: '#eab254',
-    64: '#d07c1e',
-    78: '#c46a16',
+    64: '#cc7014',
+    78: '#b8580c',
     100: '#e4a240',
   });
   return [
@@ -144,7 +144,7 @@ export function drawNon(random) {
       ]),
     ]),
     drawSesame(random, 240, 340),
-    drawNigella(random, 70, 150),
+    drawNigella(random, 30, 150),
   ];
 }
 
@@ -153,17 +153,17 @@ export function drawCroissant(random) {
     { 0: '#eeb458', 30: '#cc721a', 70: '#c46614', 100: '#eeb458' },
     {},
   );
-  const arcCenter = { x: -10, y: 130 };
+  const arcCenter = { x: 10, y: 105 };
   // Each row is [angle from the middle segment, half width, half length], from the tips inwards.
   const segments = [
-    [76, 46, 36],
-    [61, 48, 60],
-    [43, 54, 90],
-    [23, 60, 120],
-    [0, 72, 146],
+    [92, 58, 38],
+    [73, 64, 68],
+    [52, 74, 104],
+    [28, 84, 138],
+    [0, 98, 168],
   ].flatMap(([offset, radiusX, radiusY]) =>
     [...new Set([offset, -offset])].map((angle) => {
-      const layers = getSteps(-radiusX, radiusX, 13).map((x) =>
+      const layers = getSteps(-radiusX, radiusX, 15).map((x) =>
         drawStroke(
           getCurveOutline({ x: x * 0.6, y: 0, angle: 90 }, radiusY * 2, -x + random.nextOffset(6)),
           random.pickItem(['#f9d890a0', '#84360880']),
@@ -173,19 +173,19 @@ export function drawCroissant(random) {
       const outline = getBlobOutline(random, radiusX, radiusY, { jitter: 0.03, squareness: 0.25 });
       return drawSolid(
         PUFF_PASTRY,
-        { ...getPolarPoint(245, angle - 96, arcCenter), angle: angle - 6 },
+        { ...getPolarPoint(232, angle - 96, arcCenter), angle: angle - 6 },
         drawShape(outline, crust, layers),
       );
     }),
   );
-  const jamPosition = { x: 20, y: 190 };
+  const jamPosition = { x: 20, y: 205 };
   return [
     drawFlakes(random, scatterPositions(random, 46, 300), 6, ['#d8903a', '#eebc68']),
     segments,
     drawSmallBowl(jamPosition, 98),
     drawDollop(random, jamPosition, 76, '#ee8410'),
-    toPositions([-140, 205], [165, 190]).map((position) => drawRaspberry(random, position)),
-    toPositions([-105, 268], [150, 255], [218, 160]).map(drawBlueberry),
+    toPositions([-125, 250], [165, 205]).map((position) => drawRaspberry(random, position)),
+    toPositions([-75, 300], [135, 268], [218, 228]).map(drawBlueberry),
     drawLeafSprig({ ...jamPosition, angle: -30, scale: 0.55 }),
   ];
 }

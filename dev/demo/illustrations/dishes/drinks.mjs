@@ -29,22 +29,22 @@ import { drawReflection, drawVesselShadow } from '../vessels.mjs';
 
 const GLAZE = createMaterial({ bevel: 9, height: 16, bump: 0, gloss: 0.9, shadow: 11 });
 const DRIED_FRUIT = createMaterial({
-  bevel: 8,
-  height: 12,
-  frequency: 0.05,
-  bump: 9,
-  distortion: 6,
-  mottle: ['#d05c08', 0.4],
-  gloss: 0.6,
-  shadow: 4,
+  bevel: 6,
+  height: 11,
+  bump: 3.5,
+  distortion: 5,
+  edge: ['#c04c04', 0.6],
+  gloss: 0.7,
+  shadow: 5,
 });
 const MILK_FOAM = createMaterial({
-  bevel: 4,
+  bevel: 5,
   height: 1,
-  frequency: 0.012,
+  frequency: 0.011,
   bump: 2,
   relief: 2,
-  distortion: 12,
+  distortion: 7,
+  mottle: ['#e8b878', 0.26],
   edge: ['#5c2a0c', 0.8],
   gloss: 0.2,
   shadow: 0,
@@ -107,11 +107,11 @@ export function drawGreenTea(random) {
   const fruitCenter = { x: -185, y: 225 };
   return [
     drawTeapot({ x: -80, y: -105, angle: -14 }),
-    toPositions([255, 40], [85, 250]).map((position) =>
-      drawSmallBowl(position, 136, drawTea(random, '#dcb02c')),
+    toPositions([268, 30], [92, 252]).map((position) =>
+      drawSmallBowl(position, 136, drawTea(random, '#d8a828')),
     ),
     drawSmallBowl(fruitCenter, 112),
-    spreadPositions(random, 8, 62, fruitCenter).map((position) =>
+    spreadPositions(random, 7, 68, fruitCenter).map((position) =>
       drawSolid(DRIED_FRUIT, position, drawPath(getBlobOutline(random, 37, 29), '#f5921a')),
     ),
   ];
@@ -119,8 +119,9 @@ export function drawGreenTea(random) {
 
 export function drawLemonTea(random) {
   return [
-    drawTea(random, '#c8580c'),
-    drawLemonSlice(random, { x: 50, y: 40, angle: 10, scale: 2.4 }),
+    drawTea(random, '#b43c04'),
+    drawLemonSlice(random, { x: 50, y: 40, angle: 10, scale: 2.3 }),
+    drawSoftSpot({ x: 150, y: 150, angle: -42 }, 170, 90, '#d87410', 0.75),
     drawLeafSprig({ x: -125, y: -95, angle: -50, scale: 1.7 }),
   ];
 }

@@ -8,6 +8,7 @@ import {
   getRingPositions,
   getSteps,
   ORIGIN,
+  scatterPositions,
   spreadPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
@@ -27,67 +28,79 @@ import {
   TOMATO_SAUCE_COLOR,
 } from '../parts/liquids.mjs';
 import { CARROT_COLORS, drawVegetablePieces } from '../parts/vegetables.mjs';
-import { createRadialGradient, drawEllipse, drawPath, drawShape, drawStroke } from '../svg.mjs';
+import {
+  createLinearGradient,
+  createRadialGradient,
+  drawAt,
+  drawEllipse,
+  drawPath,
+  drawShape,
+  drawSoftSpot,
+  drawStroke,
+} from '../svg.mjs';
 
 const BUTTER_COLOR = '#f2b424';
 const STEAMED_DOUGH = createMaterial({
-  bevel: 20,
-  height: 36,
-  frequency: 0.018,
-  bump: 5,
-  relief: 30,
-  distortion: 9,
-  gloss: 0.7,
+  bevel: 24,
+  height: 38,
+  frequency: 0.011,
+  bump: 4,
+  relief: 36,
+  distortion: 16,
+  edge: ['#f4c464', 0.4],
+  gloss: 0.9,
   shadow: 10,
 });
 const BOILED_DOUGH = createMaterial({
-  bevel: 8,
-  height: 11,
-  frequency: 0.02,
+  bevel: 9,
+  height: 12,
+  frequency: 0.011,
   bump: 6,
-  relief: 26,
-  distortion: 8,
-  gloss: 0.75,
+  relief: 20,
+  distortion: 12,
+  edge: ['#f0b440', 0.4],
+  gloss: 0.9,
 });
 const VINE_LEAF = createMaterial({
   bevel: 13,
   height: 26,
-  bump: 5,
+  bump: 4,
   relief: 9,
   distortion: 6,
-  mottle: ['#2c3810', 0.4],
+  mottle: ['#3c4410', 0.38],
   gloss: 0.75,
   shadow: 7,
 });
 
 function drawMantiDumpling(random, position) {
-  const pleats = getSteps(-76, 70, 6).map((x) =>
-    [-1, 1].map((side) => {
-      const length = 88 - Math.abs(x) * 0.3;
-      const pleat = {
-        x: x * 1.14 + side * 6,
-        y: (side * length) / 2,
-        angle: side * (90 - x * 0.42),
-      };
-      return [
-        drawPath(getCrescentOutline(pleat, length, side * 8, side * 30), '#fdf3d8'),
-        drawPath(getCrescentOutline(pleat, length, side * -2, side * 9), '#c9995ab0'),
-      ];
+  const pleats = getRingPositions(11, 58).map((pleat) =>
+    drawAt(
+      {
+        ...pleat,
+        angle: pleat.angle + 14 + random.nextOffset(6),
+        scale: random.nextFloat(0.9, 1.15),
+      },
+      [
+        drawPath(
+          getCrescentOutline(ORIGIN, 108, -22, -56),
+          createLinearGradient({ 30: '#fff9e6', 100: '#fff9e600' }, {}),
+        ),
+        drawPath(
+          getCrescentOutline(ORIGIN, 108, -8, -24),
+          createLinearGradient({ 10: '#d09c54', 100: '#e0b47410' }, {}),
+        ),
+      ],
+    ),
+  );
+  const dough = createRadialGradient({ 0: '#fcefcc', 62: '#f4dab0', 100: '#fceac0' });
+  return drawSolid(STEAMED_DOUGH, position, [
+    drawShape(getBlobOutline(random, 132, 118, { jitter: 0.05, squareness: 0.12 }), dough, pleats),
+    drawPath(getLobedOutline(random, 25, 6, 8), '#fff7e0', {
+      stroke: '#e4c088',
+      'stroke-width': 2.5,
     }),
-  );
-  const seam = getSteps(-84, 84, 9).map((x, index) => {
-    const outline = getCrescentOutline({ x, y: 0, angle: index % 2 ? 34 : -34 }, 46, -15, 15);
-    return drawPath(outline, '#fff7e0', { stroke: '#d4ac70', 'stroke-width': 2 });
-  });
-  const dough = createRadialGradient({ 0: '#f3dfb2', 55: '#e6c698', 100: '#f2d9a0' });
-  return drawSolid(
-    STEAMED_DOUGH,
-    position,
-    drawShape(getBlobOutline(random, 134, 108, { jitter: 0.04, squareness: 0.1 }), dough, [
-      pleats,
-      seam,
-    ]),
-  );
+    drawSoftSpot({}, 11, 8, '#a8682c', 0.9),
+  ]);
 }
 
 export function drawManti(random) {
@@ -122,19 +135,20 @@ function drawChuchvaraDumpling(random, position) {
 }
 
 export function drawChuchvara(random) {
-  const drawDumplings = (count, radius) =>
-    spreadPositions(random, count, radius).map((position) =>
-      drawChuchvaraDumpling(random, position),
-    );
   return [
-    drawBroth(random, '#dc8a1c', [
-      drawDumplings(7, 290),
-      drawVegetablePieces(random, spreadPositions(random, 14, 320), {
+    drawBroth(random, '#d0700e', [
+      spreadPositions(random, 6, 270).map((position) => drawChuchvaraDumpling(random, position)),
+      drawVegetablePieces(random, spreadPositions(random, 12, 300), {
         radius: 22,
         colors: CARROT_COLORS,
       }),
     ]),
-    drawDumplings(13, 272),
+    [...getRingPositions(10, 258), ...getRingPositions(5, 132, 20)].map((position) =>
+      drawChuchvaraDumpling(random, {
+        ...scatterPositions(random, 1, 16, position)[0],
+        scale: 1.14,
+      }),
+    ),
     drawDollop(random, ORIGIN, 62),
     drawChoppedHerbs(random, 110, 310),
     drawSpice(random, 120, 300),
@@ -165,7 +179,7 @@ export function drawTuxumBarak(random) {
   return [
     drawJuice(random, BUTTER_COLOR),
     getRingPositions(6, 226).map((position) =>
-      drawEggParcel(random, { ...position, angle: position.angle + 22 }),
+      drawEggParcel(random, { ...position, angle: position.angle + 22, scale: 1.1 }),
     ),
     drawSauceBowl(random, ORIGIN, 116),
     drawChoppedHerbs(random, 80, 320),
@@ -178,7 +192,7 @@ function drawDolmaRoll(random, position) {
   const veins = getSteps(-70, 60, 5).map(
     (x) => `M${x + 44} -50Q${x + 10} -22 ${x} 4Q${x + 14} 26 ${x + 40} 50`,
   );
-  const outline = getBlobOutline(random, 98, 47, { jitter: 0.05, squareness: 0.45 });
+  const outline = getBlobOutline(random, 104, 54, { jitter: 0.05, squareness: 0.45 });
   return drawSolid(
     VINE_LEAF,
     position,

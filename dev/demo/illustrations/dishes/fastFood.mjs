@@ -1,7 +1,6 @@
 import {
   getBlobOutline,
   getCurveOutline,
-  getLobedOutline,
   getRingPositions,
   ORIGIN,
   spreadPositions,
@@ -11,6 +10,7 @@ import { createMaterial, drawSolid } from '../materials.mjs';
 import {
   drawChoppedHerbs,
   drawLeaf,
+  drawLettuce,
   drawOnionRings,
   drawPaprika,
   drawSpice,
@@ -46,14 +46,16 @@ const PATTY = createMaterial({
   mottle: ['#2e1004', 0.5],
   gloss: 0.6,
 });
-const LETTUCE = createMaterial({
-  bevel: 5,
-  height: 6,
-  frequency: 0.025,
-  bump: 18,
-  distortion: 30,
-  mottle: ['#b4dc54', 0.45],
-  gloss: 0.4,
+const FRIED_POTATO = createMaterial({
+  bevel: 24,
+  height: 22,
+  frequency: 0.04,
+  bump: 1.2,
+  relief: 3,
+  distortion: 2,
+  mottle: ['#d8841c', 0.33],
+  gloss: 0.3,
+  shadow: 8,
 });
 const CHEESE_SLICE = createMaterial({ bevel: 5, height: 7, frequency: 0.01, bump: 5, shadow: 5 });
 const PIZZA_CRUST = createMaterial({
@@ -79,12 +81,16 @@ const MELTED_CHEESE = createMaterial({
 
 function drawFryPile(random, count, radius, center) {
   return [
-    drawStrips(random, spreadPositions(random, count, radius, center), {
-      length: 200,
-      width: 27,
-      bend: 0.07,
-      colors: ['#f7c94c', '#f2b836', '#f9d668', '#eaa62c'],
-    }),
+    drawSolid(
+      FRIED_POTATO,
+      {},
+      drawStrips(random, spreadPositions(random, count, radius, center), {
+        length: 210,
+        width: 32,
+        bend: 0.07,
+        colors: ['#fbd052', '#f7c03c', '#fddc70', '#f2b030'],
+      }),
+    ),
     drawPaprika(random, count * 2, radius, center),
     drawSpice(random, count * 3, radius, center, '#ffffffd0'),
   ];
@@ -111,8 +117,8 @@ export function drawBurger(random) {
     drawSauceBowl(random, { x: 275, y: 160 }, 92, TOMATO_SAUCE_COLOR),
     drawAt({ x: -85, y: -10 }, [
       drawSolid(BUN, { y: 112 }, drawOval(232, 190, '#dc9438')),
-      drawSolid(LETTUCE, { y: 14 }, drawPath(getLobedOutline(random, 276, 19, 38), '#5ca828')),
-      drawSolid(PATTY, { y: 44 }, drawOval(240, 196, '#743414')),
+      drawLettuce(random, { y: 14 }, 280),
+      drawSolid(PATTY, { y: 44 }, drawOval(240, 196, '#8c4018')),
       drawSolid(
         CHEESE_SLICE,
         { y: 14 },

@@ -1,11 +1,11 @@
 import {
   getArcOutline,
   getArcPositions,
+  getBlobOutline,
   getCrescentOutline,
   getCurveOutline,
   getPolarPoint,
   getRingPositions,
-  getSmoothOutline,
   getSteps,
   scatterPositions,
   spreadPositions,
@@ -16,6 +16,7 @@ import {
   drawChoppedHerbs,
   drawDill,
   drawFlakes,
+  drawLettuce,
   drawOnionRings,
   drawPaprika,
   drawParsley,
@@ -30,6 +31,7 @@ import {
   drawCucumberSlice,
   drawLemonSlice,
   drawRoastPotato,
+  drawTomatoSlice,
 } from '../parts/vegetables.mjs';
 import {
   createLinearGradient,
@@ -41,26 +43,27 @@ import {
 } from '../svg.mjs';
 
 const MINCE = createMaterial({
-  bevel: 16,
-  height: 30,
-  frequency: 0.055,
-  bump: 8,
-  distortion: 9,
-  mottle: ['#5a1e08', 0.42],
-  edge: ['#481604', 0.6],
-  gloss: 0.75,
+  bevel: 14,
+  height: 26,
+  frequency: 0.05,
+  bump: 4.5,
+  relief: 6,
+  distortion: 6,
+  mottle: ['#943408', 0.38],
+  edge: ['#6a2004', 0.55],
+  gloss: 0.85,
   shadow: 9,
 });
 const FRIED_SKIN = createMaterial({
   bevel: 24,
-  height: 36,
-  frequency: 0.05,
-  bump: 6,
-  relief: 14,
+  height: 40,
+  frequency: 0.04,
+  bump: 4.5,
+  relief: 12,
   distortion: 7,
-  mottle: ['#9c440c', 0.4],
-  edge: ['#74300a', 0.55],
-  gloss: 0.65,
+  mottle: ['#b04c0a', 0.38],
+  edge: ['#84340a', 0.55],
+  gloss: 0.75,
   shadow: 10,
 });
 
@@ -100,14 +103,12 @@ export function drawShashlik(random) {
     return [
       drawSkewer(random, skewer),
       drawMeatChunks(random, getPositions([-78, 78]), 'fat', 32, 46),
-      drawMeatChunks(random, getPositions([252, 154, 0, -154, -252]), 'grilled', 53, 60),
+      drawMeatChunks(random, getPositions([252, 154, 0, -154, -252]), 'grilled', 54, 58),
     ];
   });
   return [
-    drawJuice(random, '#c8701c'),
-    toPositions([-130, -262, -130], [-40, -290, -70], [285, 120, 10]).map((position) =>
-      drawParsley(random, position),
-    ),
+    drawLettuce(random, {}, 350),
+    getArcPositions(3, 268, -140, -95).map((position) => drawTomatoSlice(random, position)),
     skewers,
     drawOnionSalad(random, getArcPositions(3, 250, 42, 86)),
     toPositions([-92, 268, 10], [-160, 250, 50]).map(drawCherryTomato),
@@ -117,31 +118,29 @@ export function drawShashlik(random) {
 }
 
 function drawMinceKebab(random, position) {
-  const getEdge = (side) =>
-    getSteps(-285 * side, 285 * side, 17).map((x, index) => ({
-      x,
-      y: side * ((index % 2 ? 61 : 43) + random.nextOffset(3)),
-    }));
-  const ridges = getSteps(-249, 249, 8).map((x) => [
-    drawSoftSpot({ x: x + 35, y: 0 }, 20, 70, '#e0964a', 0.6),
-    drawSoftSpot(
-      { x, y: random.nextOffset(12), angle: 14 },
-      17,
-      66,
-      '#200903',
-      random.nextFloat(0.65, 1),
-    ),
+  const grillMarks = getSteps(-235, 235, 8).map((x) => [
+    drawSoftSpot({ x: x + 33, y: 0, angle: 28 }, 24, 76, '#f8bc64', 0.7),
+    drawStroke(getCurveOutline({ x, y: 0, angle: 118 }, 104), '#6a200660', 24),
+    drawStroke(getCurveOutline({ x, y: 0, angle: 118 }, random.nextFloat(66, 92)), '#2c0c04d8', 11),
   ]);
-  return drawSolid(
-    MINCE,
-    position,
-    drawShape(getSmoothOutline([...getEdge(1), ...getEdge(-1)]), '#b25a22', ridges),
+  const seasoning = getSteps(-240, 240, 6).map((x) =>
+    drawFlakes(random, scatterPositions(random, 9, 52, { x, y: 0 }), 4, [
+      '#d42c10',
+      '#fbe0a0',
+      '#4c7c1c',
+    ]),
   );
+  const outline = getBlobOutline(random, 282, 52, {
+    jitter: 0.04,
+    squareness: 0.7,
+    pointCount: 28,
+  });
+  return drawSolid(MINCE, position, drawShape(outline, '#d47c2c', [seasoning, grillMarks]));
 }
 
 export function drawLula(random) {
   return [
-    drawJuice(random, '#c8701c'),
+    drawLettuce(random, {}, 350),
     getArcPositions(5, 272, 78, 138).map(drawCucumberSlice),
     getSkewerPositions(20, [-100, 22, 144]).map((position) => [
       drawSkewer(random, position),

@@ -29,7 +29,7 @@ import {
 } from '../parts/vegetables.mjs';
 import { createRadialGradient, drawPath, drawSoftSpot } from '../svg.mjs';
 
-const WHEAT_COLORS = ['#f5d68c', '#f9e2a6', '#f0c672'];
+const WHEAT_COLORS = ['#fbd880', '#fde4a0', '#f7c868'];
 const COOKED_ONION_COLORS = ['#f9eed2', '#f3dfb2'];
 const GRAVY = createMaterial({
   bevel: 6,
@@ -42,12 +42,13 @@ const GRAVY = createMaterial({
 });
 const DOUGH_SHEET = createMaterial({
   bevel: 4,
-  height: 5,
-  frequency: 0.011,
-  bump: 17,
-  distortion: 22,
-  gloss: 0.7,
-  shadow: 5,
+  height: 6,
+  frequency: 0.007,
+  bump: 22,
+  distortion: 28,
+  edge: ['#f0b848', 0.4],
+  gloss: 0.9,
+  shadow: 6,
 });
 
 function drawGravy(random, radius) {
@@ -63,7 +64,7 @@ function drawGravy(random, radius) {
 
 export function drawLagman(random) {
   const drawPeppers = (count) =>
-    drawStrips(random, spreadPositions(random, count, 190), {
+    drawStrips(random, spreadPositions(random, count, 205), {
       length: 92,
       width: 23,
       bend: 0.35,
@@ -71,11 +72,11 @@ export function drawLagman(random) {
     });
   return [
     drawBroth(random, '#c4480e'),
-    drawNoodles(random, { radius: 325, count: 95, width: 16, colors: WHEAT_COLORS }),
-    drawGravy(random, 185),
+    drawNoodles(random, { radius: 338, bundleCount: 26, width: 17, colors: WHEAT_COLORS }),
+    drawGravy(random, 205),
     drawPeppers(22),
     drawOnionRings(random, scatterPositions(random, 5, 140), ['#f2c478']),
-    drawMeatChunks(random, spreadPositions(random, 13, 172), 'braised', 44, 29),
+    drawMeatChunks(random, spreadPositions(random, 12, 185), 'braised', 48, 31),
     drawPeppers(8),
     drawStrips(random, scatterPositions(random, 16, 180), {
       length: 60,
@@ -90,17 +91,17 @@ export function drawLagman(random) {
 export function drawShivitOshi(random) {
   return [
     drawNoodles(random, {
-      radius: 345,
-      count: 130,
-      width: 14,
-      colors: ['#74a834', '#8aba42', '#5f9a2c'],
+      radius: 362,
+      bundleCount: 30,
+      width: 15,
+      colors: ['#86ac3c', '#9cbe4c', '#749e34'],
     }),
-    drawGravy(random, 160),
-    drawVegetablePieces(random, spreadPositions(random, 28, 168), {
-      radius: 29,
+    drawGravy(random, 190),
+    drawVegetablePieces(random, spreadPositions(random, 24, 190), {
+      radius: 35,
       colors: [...POTATO_COLORS, ...POTATO_COLORS, ...CARROT_COLORS, '#d83414'],
     }),
-    drawMeatChunks(random, spreadPositions(random, 10, 135), 'braised', 38),
+    drawMeatChunks(random, spreadPositions(random, 9, 155), 'braised', 42),
     drawChoppedHerbs(random, 40, 170),
     drawSauceBowl(random, { x: 232, y: 178 }, 104),
     drawDill(random, { x: -40, y: 20, angle: -40 }),
@@ -108,19 +109,28 @@ export function drawShivitOshi(random) {
 }
 
 export function drawNorin(random) {
-  const colors = ['#f5e0ac', '#f9eac4', '#eed292', '#f5e0ac', '#f9eac4', '#8a4a30', '#74382a'];
+  const colors = [
+    '#f5e0ac',
+    '#f9eac4',
+    '#eed292',
+    '#f5e0ac',
+    '#f9eac4',
+    '#fdf0d0',
+    '#b06a3c',
+    '#9a5230',
+  ];
   return [
     drawHeap(
-      325,
-      '#a87838',
-      drawStrips(random, scatterPositions(random, 850, 305), {
-        length: 86,
-        width: 7.5,
+      305,
+      '#b8803c',
+      drawStrips(random, random.shuffleItems(spreadPositions(random, 600, 292)), {
+        length: 100,
+        width: 11,
         colors,
-        bend: 0.3,
+        bend: 0.35,
       }),
     ),
-    drawQaziSlices(random, getRingPositions(7, 205), 60),
+    drawQaziSlices(random, getArcPositions(7, 215, -30, 130), 62),
     drawOnionRings(random, scatterPositions(random, 12, 52)),
     drawSpice(random, 260, 290),
     drawScallions(random, 22, 150),
@@ -140,7 +150,7 @@ export function drawBeshbarmak(random) {
       ),
     ),
     drawSoftSpot({}, 270, 270, '#7a3808', 0.9),
-    drawMeatChunks(random, spreadPositions(random, 17, 180), 'boiled', 68, 42),
+    drawMeatChunks(random, spreadPositions(random, 15, 190), 'boiled', 64, 42),
     drawQaziSlices(random, [
       ...getArcPositions(3, 258, 0, 40),
       ...getArcPositions(3, 258, 170, 210),
@@ -154,7 +164,7 @@ export function drawBeshbarmak(random) {
 }
 
 export function drawKuksi(random) {
-  const [beef, omelette, cabbage, cucumber, tomato] = getRingPositions(5, 165, -30);
+  const [beef, omelette, cabbage, cucumber, tomato] = getRingPositions(5, 178, -30);
   const drawJulienne = (center, colors) => {
     const positions = scatterPositions(random, 44, 68, center).map((position) => ({
       ...position,
@@ -164,14 +174,19 @@ export function drawKuksi(random) {
   };
   return [
     drawBroth(random, '#a8480f'),
-    drawNoodles(random, { radius: 295, count: 120, width: 9, colors: ['#f7e4b4', '#f2d79a'] }),
+    drawNoodles(random, {
+      radius: 312,
+      bundleCount: 30,
+      width: 10,
+      colors: ['#f7e4b4', '#f2d79a'],
+    }),
     spreadPositions(random, 3, 52, tomato).map((position) =>
-      drawTomatoSlice(random, { ...position, scale: 0.8 }),
+      drawTomatoSlice(random, { ...position, scale: 0.95 }),
     ),
     drawJulienne(omelette, ['#f9cf3c', '#fbdf6c']),
     drawJulienne(cabbage, ['#e8581a', '#f08a3c', '#d83a12']),
     spreadPositions(random, 6, 62, cucumber).map(drawCucumberSlice),
-    drawMeatChunks(random, spreadPositions(random, 11, 72, beef), 'braised', 46, 21),
+    drawMeatChunks(random, spreadPositions(random, 8, 76, beef), 'braised', 50, 24),
     drawEggHalf({ x: 0, y: 0, angle: -40, scale: 1.7 }),
     drawSesame(random, 130, 240),
     drawPaprika(random, 90, 200),

@@ -1,6 +1,17 @@
 import { darkenColor } from '../colors.mjs';
-import { getArcPositions, scatterPositions, spreadPositions } from '../geometry.mjs';
-import { drawPomegranateSeeds, drawScallions } from '../parts/garnish.mjs';
+import {
+  getArcPositions,
+  getRingPositions,
+  scatterPositions,
+  spreadPositions,
+  toPositions,
+} from '../geometry.mjs';
+import {
+  drawChoppedHerbs,
+  drawParsley,
+  drawPomegranateSeeds,
+  drawScallions,
+} from '../parts/garnish.mjs';
 import { drawMeatChunks, drawQaziSlices } from '../parts/meat.mjs';
 import { drawGrains, drawHeap, drawStrips } from '../parts/strands.mjs';
 import {
@@ -18,29 +29,27 @@ const YELLOW_CARROT_COLORS = ['#f7b81e', '#f2a416', '#ee8612'];
 function drawCarrots(random, count, radius, colors) {
   return drawStrips(random, spreadPositions(random, count, radius), {
     length: 92,
-    width: 14,
+    width: 17,
     colors,
   });
 }
 
-/** Draws rice in three layers, with carrots and patches of oil between them. */
+/** Draws three layers of rice with carrots and oil between them. */
 function drawRiceMound(random, riceColors, carrotColors) {
-  const drawRice = (count, radius, colors) =>
-    drawGrains(random, scatterPositions(random, count, radius), { length: 28, width: 9.5, colors });
-  return drawHeap(MOUND_RADIUS, darkenColor(riceColors[0], 0.45), [
+  const drawRice = (positions, colors) =>
+    drawGrains(random, positions, { length: 29, width: 10.5, colors });
+  return drawHeap(MOUND_RADIUS - 6, '#b46c14', [
     drawRice(
-      1300,
-      MOUND_RADIUS,
-      riceColors.map((color) => darkenColor(color, 0.12)),
+      spreadPositions(random, 950, MOUND_RADIUS),
+      riceColors.map((color) => darkenColor(color, 0.09)),
     ),
-    drawRice(1100, MOUND_RADIUS - 10, riceColors),
-    spreadPositions(random, 16, 280).map((position) =>
-      drawSoftSpot(position, 70, 44, '#a04a00', 0.34),
+    drawRice(spreadPositions(random, 950, MOUND_RADIUS - 10), riceColors),
+    spreadPositions(random, 14, 260).map((position) =>
+      drawSoftSpot(position, 70, 44, '#c86400', 0.36),
     ),
-    drawCarrots(random, 44, 300, carrotColors),
-    drawRice(520, MOUND_RADIUS - 24, riceColors),
-    drawRice(50, MOUND_RADIUS + 30, riceColors),
-    drawSoftSpot({ x: 10, y: 14 }, 215, 205, '#5a2000', 0.6),
+    drawCarrots(random, 44, 290, carrotColors),
+    drawRice(scatterPositions(random, 560, MOUND_RADIUS + 6), riceColors),
+    drawSoftSpot({ x: 10, y: 14 }, 225, 215, '#8a3400', 0.7),
   ]);
 }
 
@@ -58,38 +67,52 @@ function drawRaisins(random, count, colors) {
 
 export function drawWeddingPlov(random) {
   return [
-    drawRiceMound(random, ['#f5cf74', '#f9dd94', '#f0bf58', '#fbe7ae'], YELLOW_CARROT_COLORS),
-    drawCarrots(random, 30, 235, CARROT_COLORS),
-    drawRaisins(random, 34, ['#45171a', '#642416']),
+    drawRiceMound(random, ['#f9d576', '#fce29a', '#f5c456', '#fdecb8'], YELLOW_CARROT_COLORS),
+    drawCarrots(random, 46, 250, CARROT_COLORS),
     drawChickpeas(random, scatterPositions(random, 34, 300)),
-    drawMeatChunks(random, spreadPositions(random, 11, 148), 'braised', 58),
-    drawQaziSlices(random, getArcPositions(3, 252, -8, 32)),
-    getArcPositions(2, 250, 164, 186).map(drawEggHalf),
+    drawRaisins(random, 34, ['#54181a', '#742a14']),
+    drawMeatChunks(random, spreadPositions(random, 11, 165), 'braised', 50, 40),
+    drawQaziSlices(random, getArcPositions(3, 258, 0, 36)),
+    toPositions([-250, 62, 150], [-256, -30, 215]).map(drawEggHalf),
     drawCumin(random),
-    drawPomegranateSeeds(random, 12, 170),
+    drawScallions(random, 16, 190),
+    drawPomegranateSeeds(random, 14, 230),
+    drawParsley(random, { x: 6, y: 0, angle: -60, scale: 0.8 }),
   ];
 }
 
 export function drawFerganaPlov(random) {
   return [
-    drawRiceMound(random, ['#dc9c4c', '#e8b468', '#d0883a', '#eec484'], CARROT_COLORS),
+    drawRiceMound(random, ['#eab05c', '#f2c67c', '#e09c46', '#f6d498'], CARROT_COLORS),
     drawCarrots(random, 18, 240, CARROT_COLORS),
-    drawRaisins(random, 24, ['#7a1418']),
-    drawMeatChunks(random, spreadPositions(random, 10, 180), 'braised', 64),
-    drawGarlicHead(random, { x: -6, y: -10, scale: 1.25 }),
-    drawChili({ x: 80, y: 190, angle: -32 }),
+    drawRaisins(random, 24, ['#8a1418']),
+    drawMeatChunks(
+      random,
+      getRingPositions(8, 150).map((position) => ({
+        ...position,
+        angle: random.nextFloat(0, 180),
+      })),
+      'braised',
+      58,
+      45,
+    ),
+    drawGarlicHead(random, { scale: 1.35 }),
+    drawChili({ x: 110, y: 215, angle: -36 }),
     drawCumin(random),
+    drawChoppedHerbs(random, 40, 220),
   ];
 }
 
 export function drawSamarkandPlov(random) {
   return [
-    drawRiceMound(random, ['#f7e2a8', '#fbeec6', '#f2d48c'], YELLOW_CARROT_COLORS),
-    drawCarrots(random, 150, 235, [...YELLOW_CARROT_COLORS, ...CARROT_COLORS]),
+    drawRiceMound(random, ['#fbe8b0', '#fef3d0', '#f8dc94'], YELLOW_CARROT_COLORS),
+    drawCarrots(random, 150, 240, [...YELLOW_CARROT_COLORS, ...CARROT_COLORS]),
     drawChickpeas(random, scatterPositions(random, 26, 280)),
-    drawMeatChunks(random, spreadPositions(random, 7, 118), 'braised', 76, 46),
-    drawChili({ x: -70, y: -178, angle: -28 }, '#5d8f1e'),
+    drawMeatChunks(random, spreadPositions(random, 7, 140), 'braised', 62, 42),
+    drawChili({ x: -90, y: -195, angle: -28 }, '#5d9c1e'),
+    toPositions([238, 70, 30], [196, 150, 70]).map(drawEggHalf),
     drawCumin(random),
-    drawScallions(random, 14, 130),
+    drawScallions(random, 16, 160),
+    drawPomegranateSeeds(random, 12, 200),
   ];
 }

@@ -1,4 +1,4 @@
-import { spreadPositions, toPositions } from '../geometry.mjs';
+import { getRingPositions, ORIGIN, spreadPositions, toPositions } from '../geometry.mjs';
 import {
   drawChoppedHerbs,
   drawLeaf,
@@ -15,8 +15,8 @@ const PURPLE_BASIL_COLOR = '#56244e';
 export function drawAchichuk(random) {
   return [
     drawJuice(random, '#d8401a'),
-    spreadPositions(random, 21, 262).map((position) =>
-      drawTomatoSlice(random, { ...position, scale: random.nextFloat(1.05, 1.25) }),
+    [...getRingPositions(12, 256), ...getRingPositions(6, 128), ORIGIN].map((position) =>
+      drawTomatoSlice(random, { ...position, scale: random.nextFloat(1.15, 1.3) }),
     ),
     drawOnionRings(random, spreadPositions(random, 26, 240)),
     drawScallions(random, 16, 260),

@@ -27,7 +27,7 @@ export function drawShurpa(random) {
       lineCap: 'round',
     });
   return [
-    drawBroth(random, '#dc9420', [
+    drawBroth(random, '#c86c0c', [
       drawOnionRings(random, spreadPositions(random, 12, 270), ['#f9eed2']),
       drawChickpeas(random, scatterPositions(random, 36, 320)),
       drawPeppers(6),
@@ -43,7 +43,13 @@ export function drawShurpa(random) {
       toPositions([-175, -125, -40], [215, 30, 80], [-50, -225, 0], [140, 195, -40]),
       { radius: 60, colors: CARROT_COLORS, squareness: 0.2 },
     ),
-    drawMeatChunks(random, toPositions([70, 70, 40], [-10, -50, -25]), 'boiled', 112, 76),
+    drawMeatChunks(
+      random,
+      toPositions([84, 64, 50], [-52, 52, -60], [0, -70, -15]),
+      'boiled',
+      84,
+      62,
+    ),
     drawChoppedHerbs(random, 130, 310),
     drawSpice(random, 90, 280),
     drawDill(random, { x: -30, y: 20, angle: -20 }),
@@ -59,14 +65,14 @@ export function drawMastava(random) {
     });
   const drawDice = (count) =>
     drawVegetablePieces(random, spreadPositions(random, count, 300), {
-      radius: 29,
+      radius: 34,
       colors: [...POTATO_COLORS, ...CARROT_COLORS, '#d83414'],
     });
   return [
-    drawBroth(random, '#d45c12', [drawRice(600), drawDice(18)]),
+    drawBroth(random, '#c8440a', [drawRice(750), drawDice(12)]),
     drawRice(150),
     drawDice(20),
-    drawMeatChunks(random, spreadPositions(random, 10, 265), 'braised', 38),
+    drawMeatChunks(random, spreadPositions(random, 10, 265), 'braised', 42),
     drawDollop(random, { x: 0, y: 0 }, 84),
     drawChoppedHerbs(random, 120, 300),
     drawPaprika(random, 50, 70),

@@ -6,15 +6,33 @@ import {
   getCrescentOutline,
   getCurveOutline,
   getEllipseOutline,
+  getLobedOutline,
   getPolarPoint,
   getSteps,
+  ORIGIN,
   scatterPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid, SHADOW_COLOR } from '../materials.mjs';
-import { createLinearGradient, drawAt, drawPath, drawStroke } from '../svg.mjs';
+import {
+  createLinearGradient,
+  createRadialGradient,
+  drawAt,
+  drawPath,
+  drawStroke,
+} from '../svg.mjs';
 import { drawGrains, drawStrand } from './strands.mjs';
 
 const HERB_COLORS = ['#2c6e1c', '#3f8a22', '#58a02c', '#1f5818'];
+const LETTUCE = createMaterial({
+  bevel: 5,
+  height: 6,
+  frequency: 0.02,
+  bump: 14,
+  relief: 8,
+  distortion: 26,
+  mottle: ['#b4dc54', 0.38],
+  gloss: 0.45,
+});
 const LEAF = createMaterial({ bevel: 6, height: 6, relief: 7, gloss: 0.35, shadow: 4 });
 
 /** Draws a small irregular flake at each position. */
@@ -72,7 +90,7 @@ export function drawPomegranateSeeds(random, count, radius, center) {
   return drawGrains(random, scatterPositions(random, count, radius, center), {
     length: 24,
     width: 17,
-    colors: ['#b80f2a', '#d01c34'],
+    colors: ['#b00c22', '#c8142a'],
   });
 }
 
@@ -186,4 +204,15 @@ export function drawLeafSprig(position, color) {
       color,
     ),
   );
+}
+
+export function drawLettuce(random, position, radius) {
+  const veins = getSteps(0, 165, 12).map((angle) =>
+    getCurveOutline({ ...ORIGIN, angle }, 1.75 * radius, random.nextOffset(40)),
+  );
+  const fill = createRadialGradient({ 30: '#c4e070', 75: '#7cbc34', 100: '#4c9c20' });
+  return drawSolid(LETTUCE, position, [
+    drawPath(getLobedOutline(random, radius, 21, radius * 0.14), fill),
+    drawStroke(veins.join(''), '#e0f0a880', 4),
+  ]);
 }

@@ -1,4 +1,4 @@
-import { darkenColor, lightenColor } from '../colors.mjs';
+import { darkenColor, mixColors } from '../colors.mjs';
 import {
   getArcOutline,
   getBlobOutline,
@@ -23,12 +23,12 @@ import { drawChoppedHerbs } from './garnish.mjs';
 const LIQUID_RADIUS = 352;
 const CREAM = createMaterial({
   bevel: 9,
-  height: 11,
-  frequency: 0.02,
-  bump: 3,
-  relief: 22,
-  distortion: 8,
-  gloss: 0.7,
+  height: 10,
+  frequency: 0.014,
+  bump: 2,
+  relief: 20,
+  distortion: 10,
+  gloss: 0.8,
   shadow: 3,
 });
 
@@ -37,36 +37,38 @@ export const TOMATO_SAUCE_COLOR = '#c42a10';
 
 /** Fills a bowl with a translucent liquid, through which `submergedContent` shows. */
 export function drawLiquid(color, submergedContent) {
-  const depthGradient = createRadialGradient({
-    0: color,
-    75: darkenColor(color, 0.14),
-    100: darkenColor(color, 0.3),
-  });
+  // The liquid is shallow at the wall of the bowl, where the white glaze shows through it.
+  const shallowColor = mixColors(color, '#ffb81c', 0.55);
+  const depthGradient = createRadialGradient(
+    { 0: darkenColor(color, 0.28), 68: color, 100: shallowColor },
+    { fx: 0.42, fy: 0.4 },
+  );
   const rimShadow = createRadialGradient(
-    { 78: '#30100000', 100: '#30100088' },
+    { 80: '#50180000', 100: '#50180098' },
     { cx: 0.56, cy: 0.58, r: 0.6 },
   );
   return [
-    drawCircle(LIQUID_RADIUS + 9, `${color}90`),
+    drawCircle(LIQUID_RADIUS + 14, createLinearGradient({ 0: '#cfc2a8', 100: '#fffcf2' })),
+    drawCircle(LIQUID_RADIUS + 4, `${shallowColor}80`),
     drawCircle(LIQUID_RADIUS, depthGradient),
     submergedContent,
-    drawCircle(LIQUID_RADIUS, `${color}78`),
-    drawSoftSpot({ x: 110, y: 130, angle: -40 }, 230, 160, lightenColor(color, 0.5), 0.35),
+    drawCircle(LIQUID_RADIUS, `${color}58`),
+    drawSoftSpot({ x: 165, y: 195, angle: -40 }, 210, 90, '#ffc830', 0.45),
     drawCircle(LIQUID_RADIUS, rimShadow),
     drawRing(
       LIQUID_RADIUS,
-      createLinearGradient({ 0: '#ffffff10', 60: '#ffffff20', 100: '#ffffffb0' }),
+      createLinearGradient({ 0: '#ffffff10', 60: '#ffffff20', 100: '#ffffffd0' }),
       3,
     ),
-    drawReflection(312, 204, 36, 20, 0.35),
+    drawSoftSpot({ x: -150, y: -175, angle: -40 }, 170, 60, '#fff4d0', 0.14),
+    drawReflection(318, 206, 40, 13, 0.8),
   ];
 }
 
-/** Draws a liquid with droplets of fat on its surface. */
-export function drawBroth(random, color, submergedContent) {
-  const droplets = scatterPositions(random, 330, LIQUID_RADIUS - 16).map((position) => ({
+function drawOilDroplets(random, count, spreadRadius) {
+  const droplets = scatterPositions(random, count, spreadRadius).map((position) => ({
     position,
-    radius: 2.5 + 14 * random.nextFloat() ** 4,
+    radius: 2.5 + 15 * random.nextFloat() ** 4,
   }));
   const outlines = droplets.map(({ position, radius }) =>
     getEllipseOutline(position, radius * 1.1, radius),
@@ -75,10 +77,15 @@ export function drawBroth(random, color, submergedContent) {
     getArcOutline(radius * 0.8, 195, 65, position),
   );
   return [
-    drawLiquid(color, submergedContent),
-    drawPath(outlines.join(''), '#ffc83060', { stroke: '#a8480048', 'stroke-width': 1.2 }),
-    drawStroke(highlights.join(''), '#fffbe0b0', 1.4),
+    drawAt({ x: 1, y: 1.4 }, drawPath(outlines.join(''), '#a8480038')),
+    drawPath(outlines.join(''), '#ffcc3080'),
+    drawStroke(highlights.join(''), '#fffbe0d0', 1.5),
   ];
+}
+
+/** Draws a liquid with droplets of fat on its surface. */
+export function drawBroth(random, color, submergedContent) {
+  return [drawLiquid(color, submergedContent), drawOilDroplets(random, 280, LIQUID_RADIUS - 16)];
 }
 
 /** Draws a swirled spoonful of a thick sauce. */
@@ -112,9 +119,12 @@ export function drawSauceBowl(random, position, radius, color) {
 
 /** Draws melted butter or meat juice on the floor of a plate. */
 export function drawJuice(random, color) {
-  const outline = getBlobOutline(random, 300, 300, { jitter: 0.09, pointCount: 20 });
-  return drawPath(outline, createRadialGradient({ 40: `${color}d0`, 100: `${color}70` }), {
-    stroke: `${color}90`,
-    'stroke-width': 3,
-  });
+  const outline = getBlobOutline(random, 305, 305, { jitter: 0.08, pointCount: 20 });
+  return [
+    drawPath(
+      outline,
+      createRadialGradient({ 20: `${color}c0`, 70: `${color}60`, 100: `${color}08` }),
+    ),
+    drawOilDroplets(random, 70, 300),
+  ];
 }

@@ -1,69 +1,84 @@
-import { getBlobOutline, getCurveOutline, mapRange, scatterPositions } from '../geometry.mjs';
+import {
+  getBlobOutline,
+  getCurveOutline,
+  mapRange,
+  scatterPositions,
+  spreadPositions,
+} from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
-import { drawAt, drawPath, drawShape, drawSoftSpot, drawStroke } from '../svg.mjs';
+import {
+  createRadialGradient,
+  drawAt,
+  drawPath,
+  drawShape,
+  drawSoftSpot,
+  drawStroke,
+} from '../svg.mjs';
 
 const BRAISED = createMaterial({
-  bevel: 8,
-  height: 16,
+  bevel: 7,
+  height: 17,
   frequency: 0.04,
-  bump: 7,
-  relief: 12,
-  distortion: 11,
-  mottle: ['#4a1c0a', 0.4],
-  edge: ['#3c1406', 0.55],
-  gloss: 0.55,
-  shadow: 7,
+  bump: 5,
+  relief: 11,
+  distortion: 10,
+  mottle: ['#6a2006', 0.41],
+  edge: ['#4a1404', 0.65],
+  gloss: 0.7,
+  shadow: 9,
 });
 const BOILED = createMaterial({
   bevel: 7,
-  height: 13,
+  height: 15,
   frequency: 0.04,
-  bump: 5,
-  relief: 12,
+  bump: 4,
+  relief: 11,
   distortion: 10,
-  edge: ['#6a3418', 0.5],
-  gloss: 0.4,
+  edge: ['#8a400c', 0.6],
+  gloss: 0.6,
 });
 const GRILLED = createMaterial({
-  bevel: 11,
-  height: 22,
+  bevel: 9,
+  height: 19,
   frequency: 0.04,
-  bump: 10,
-  relief: 5,
-  distortion: 13,
-  mottle: ['#3a1004', 0.42],
-  edge: ['#3a1004', 0.6],
-  gloss: 0.8,
+  bump: 7,
+  relief: 7,
+  distortion: 11,
+  mottle: ['#6a1c06', 0.38],
+  edge: ['#4a1404', 0.6],
+  gloss: 0.85,
   shadow: 8,
 });
+const GRILLED_FAT = { ...GRILLED, mottle: ['#c8600c', 0.42], edge: ['#94380a', 0.6] };
 const CURED = createMaterial({
   bevel: 3,
-  height: 5,
+  height: 6,
   frequency: 0.06,
-  bump: 2.5,
-  distortion: 6,
-  gloss: 0.4,
+  bump: 1.6,
+  relief: 3,
+  distortion: 4,
+  gloss: 0.6,
   shadow: 5,
 });
 
 const MEAT_STYLES = {
   braised: {
     material: BRAISED,
-    colors: ['#8f4620', '#9c5228', '#823a1c'],
-    fiberColors: ['#4a1a0a90', '#c9834e90', '#b0603890'],
+    colors: ['#b45a20', '#c06a2a', '#a84a1c'],
+    fiberColors: ['#64220c90', '#eaa868a0', '#cc784490'],
   },
   boiled: {
     material: BOILED,
-    colors: ['#a06a4c', '#94583e', '#a87252'],
-    fiberColors: ['#5e2e1c90', '#d0a07c90', '#b8705c90'],
+    colors: ['#a05c30', '#984e2a', '#a86634'],
+    fiberColors: ['#6e2e1490', '#e4b07c90', '#c8785090'],
   },
   grilled: {
     material: GRILLED,
-    colors: ['#b4561c', '#a84818', '#c06624'],
-    fiberColors: ['#70260a50', '#e0924450'],
+    colors: ['#d4701e', '#c85c1a', '#dc8228'],
+    fiberColors: ['#8a2c0a50', '#f8b05460'],
     hasCharMarks: true,
   },
-  fat: { material: GRILLED, colors: ['#f4cf84'], fiberColors: ['#e0983850', '#fff0c450'] },
+  fat: { material: GRILLED_FAT, colors: ['#fbdc94'], fiberColors: ['#e0983850', '#fff0c450'] },
 };
 
 /** Draws a piece of meat with visible fibres at each position. `style` is a key of MEAT_STYLES. */
@@ -71,7 +86,7 @@ export function drawMeatChunks(random, positions, style, radiusX, radiusY = radi
   const { material, colors, fiberColors, hasCharMarks } = MEAT_STYLES[style];
   return positions.map((position) => {
     const fiberAngle = random.nextOffset(25);
-    const fibers = scatterPositions(random, Math.round(radiusX * 1.2), radiusX * 1.1).map(
+    const fibers = scatterPositions(random, Math.round(radiusX * 0.9), radiusX * 1.1).map(
       (point) => {
         const outline = getCurveOutline(
           { ...point, angle: fiberAngle + random.nextOffset(7) },
@@ -82,7 +97,11 @@ export function drawMeatChunks(random, positions, style, radiusX, radiusY = radi
       },
     );
     const [fatPosition] = scatterPositions(random, 1, radiusY);
-    const outline = getBlobOutline(random, radiusX, radiusY, { jitter: 0.15, squareness: 0.4 });
+    const outline = getBlobOutline(random, radiusX, radiusY, {
+      jitter: 0.13,
+      squareness: 0.58,
+      pointCount: 16,
+    });
     return drawSolid(
       material,
       position,
@@ -100,9 +119,9 @@ export function drawMeatChunks(random, positions, style, radiusX, radiusY = radi
             drawSoftSpot(
               { x: 0, y: (index - 0.5) * radiusY, angle: random.nextOffset(14) },
               radiusX * 1.2,
-              13,
-              '#1c0803',
-              0.9,
+              11,
+              '#240802',
+              0.95,
             ),
           ),
       ]),
@@ -110,25 +129,28 @@ export function drawMeatChunks(random, positions, style, radiusX, radiusY = radi
   });
 }
 
-/** Draws slices of qazi, a horse sausage with a core of fat. */
+/** Draws slices of qazi, a horse sausage marbled with fat. */
 export function drawQaziSlices(random, positions, radius = 50) {
   return positions.map((position) => {
     const outline = getBlobOutline(random, radius, radius * 0.92, { jitter: 0.04 });
-    const marbling = scatterPositions(random, 26, radius).map((point) =>
-      drawStroke(getCurveOutline(point, 16, 5), random.pickItem(['#b8665a90', '#4e181490']), 2.5),
+    const marbling = scatterPositions(random, 30, radius).map((point) =>
+      drawStroke(getCurveOutline(point, 16, 7), random.pickItem(['#e0a488a0', '#5e1c1490']), 2),
     );
-    return drawSolid(CURED, position, [
-      drawShape(outline, '#83332b', [
-        marbling,
-        drawAt(
-          { x: radius * 0.5 },
-          drawPath(
-            getBlobOutline(random, radius * 0.44, radius * 0.6, { jitter: 0.25 }),
-            '#f0d592',
-          ),
+    const fat = spreadPositions(random, 7, radius * 0.72).map((point) =>
+      drawAt(
+        point,
+        drawPath(
+          getBlobOutline(random, radius * random.nextFloat(0.12, 0.3), radius * 0.1, {
+            jitter: 0.4,
+          }),
+          '#f2cc9c',
         ),
-      ]),
-      drawStroke(outline, '#a8784a', 4),
+      ),
+    );
+    const meat = createRadialGradient({ 0: '#b4523c', 100: '#863020' });
+    return drawSolid(CURED, position, [
+      drawShape(outline, meat, [marbling, fat]),
+      drawStroke(outline, '#c48c4c', 4),
     ]);
   });
 }

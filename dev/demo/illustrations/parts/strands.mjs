@@ -1,32 +1,33 @@
-// Small, numerous pieces. They are shaded with offset copies, which is much faster than a filter.
-import { darkenColor, lightenColor } from '../colors.mjs';
+// Small, numerous pieces. They are shaded with offset copies, which is much faster than a material.
+import { darkenColor } from '../colors.mjs';
 import {
   getArcOutline,
   getCurveOutline,
   getEllipseOutline,
   mapRange,
   scatterPositions,
+  spreadPositions,
 } from '../geometry.mjs';
-import {
-  createRadialGradient,
-  drawAt,
-  drawCircle,
-  drawPath,
-  drawSoftSpot,
-  drawStroke,
-} from '../svg.mjs';
+import { createMaterial, drawSolid } from '../materials.mjs';
+import { drawAt, drawCircle, drawPath, drawStroke } from '../svg.mjs';
 
-const GRAINS_PER_PATH = 40;
+const GRAINS_PER_PATH = 60;
+const HEAP = createMaterial({
+  bevel: 46,
+  height: 66,
+  frequency: 0.011,
+  bump: 18,
+  relief: 4,
+  gloss: 0.3,
+  shadow: 9,
+});
 
 /** Returns the layers of a rounded piece. `size` and `offset` are relative to its width. */
 function getShadingLayers(color) {
-  const shadowColor = '#7a2e00';
   return [
-    { color: `${shadowColor}26`, size: 1.5, offset: 0.3 },
-    { color: `${shadowColor}50`, size: 1.12, offset: 0.16 },
-    { color: darkenColor(color, 0.15), size: 1, offset: 0 },
-    { color, size: 0.8, offset: -0.05 },
-    { color: lightenColor(color, 0.16), size: 0.5, offset: -0.11 },
+    { color: '#6a260048', size: 1.25, offset: 0.2 },
+    { color: darkenColor(color, 0.14), size: 1, offset: 0 },
+    { color, size: 0.7, offset: -0.07 },
   ];
 }
 
@@ -100,39 +101,27 @@ export function drawGrains(random, positions, { length, width, colors }) {
 }
 
 /** Draws a nest of long noodles that fills `radius`. */
-export function drawNoodles(random, { radius, count, width, colors }) {
-  const noodles = mapRange(count, () => {
-    const loopRadius = radius * random.nextFloat(0.3, 0.92);
-    const [center] = scatterPositions(random, 1, radius - loopRadius);
-    const sweepAngle = random.nextFloat(190, 300);
+export function drawNoodles(random, { radius, bundleCount, width, colors }) {
+  const bundles = spreadPositions(random, bundleCount, radius * 0.6).map((center) => {
+    const loopRadius = (radius - Math.hypot(center.x, center.y)) * random.nextFloat(0.8, 1);
     // The gap in each loop faces the middle of the nest, where the topping covers its ends.
     const outwardAngle = (Math.atan2(center.y, center.x) * 180) / Math.PI;
-    const outline = getArcOutline(loopRadius, outwardAngle - sweepAngle / 2, sweepAngle, center);
-    return drawStrand(random, outline, width, random.pickItem(colors));
+    return mapRange(3, (index) => {
+      const sweepAngle = random.nextFloat(240, 310);
+      const [strandCenter] = scatterPositions(random, 1, width * 0.6, center);
+      const outline = getArcOutline(
+        Math.min(loopRadius, radius * 0.6) - index * width,
+        outwardAngle - sweepAngle / 2,
+        sweepAngle,
+        strandCenter,
+      );
+      return drawStrand(random, outline, width, random.pickItem(colors));
+    });
   });
-  return drawHeap(radius * 0.96, darkenColor(colors[0], 0.55), noodles);
+  return drawHeap(radius * 0.88, darkenColor(colors[0], 0.6), random.shuffleItems(bundles));
 }
 
 /** Shades `content` as one mound. `baseColor` shows through its gaps. */
 export function drawHeap(radius, baseColor, content) {
-  const shade = createRadialGradient(
-    { 55: '#7a2e0000', 88: '#7a2e0034', 100: '#7a2e0000' },
-    { fx: 0.3, fy: 0.27 },
-  );
-  return [
-    drawCircle(radius * 1.1, createRadialGradient({ 82: '#2a0e02a0', 100: '#2a0e0200' }), {
-      x: 8,
-      y: 12,
-    }),
-    drawCircle(radius * 0.97, baseColor),
-    content,
-    drawCircle(radius * 1.04, shade, { x: 10, y: 14 }),
-    drawSoftSpot(
-      { x: -0.3 * radius, y: -0.36 * radius },
-      0.62 * radius,
-      0.56 * radius,
-      '#fff2c8',
-      0.16,
-    ),
-  ];
+  return drawSolid(HEAP, {}, [drawCircle(radius, baseColor), content]);
 }

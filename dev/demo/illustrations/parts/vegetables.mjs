@@ -25,13 +25,14 @@ import { drawGrains } from './strands.mjs';
 
 const SLICE = createMaterial({
   bevel: 3,
-  height: 5,
-  frequency: 0.05,
+  height: 6,
+  frequency: 0.03,
   bump: 3,
-  relief: 5,
-  gloss: 0.7,
-  shadow: 5,
+  relief: 6,
+  gloss: 0.9,
+  shadow: 6,
 });
+const EGG = createMaterial({ bevel: 4, height: 7, bump: 0.6, shadow: 6 });
 export const SMOOTH_SKIN = createMaterial({
   bevel: 10,
   height: 18,
@@ -39,13 +40,29 @@ export const SMOOTH_SKIN = createMaterial({
   bump: 3,
   gloss: 0.9,
 });
-const BOILED = createMaterial({ bevel: 6, height: 11, bump: 3, gloss: 0.6, shadow: 4 });
+const BOILED = createMaterial({
+  bevel: 8,
+  height: 15,
+  frequency: 0.02,
+  bump: 3,
+  edge: ['#d87410', 0.45],
+  gloss: 0.8,
+  shadow: 4,
+});
+const GARLIC_SKIN = createMaterial({
+  bevel: 14,
+  height: 22,
+  relief: 14,
+  edge: ['#b8701c', 0.5],
+  gloss: 0.7,
+  shadow: 8,
+});
 const ROASTED = createMaterial({
   bevel: 14,
   height: 26,
   bump: 5,
   relief: 8,
-  mottle: ['#b85c10', 0.42],
+  mottle: ['#c8640c', 0.42],
   edge: ['#a04a0c', 0.6],
   gloss: 0.65,
   shadow: 7,
@@ -143,7 +160,7 @@ export function drawCucumberSlice(position) {
 }
 
 export function drawEggHalf(position) {
-  return drawSolid(SLICE, position, [
+  return drawSolid(EGG, position, [
     drawPath('M-42 0C-42 -42 30 -42 46 0C30 42 -42 42 -42 0Z', '#fbf7ea', {
       stroke: '#fbf7ea',
       'stroke-width': 8,
@@ -168,7 +185,7 @@ export function drawGarlicHead(random, position) {
     drawEllipse(30, 19, createRadialGradient({ 0: '#fae6b8', 70: '#eccb90', 100: '#a87038' })),
     drawStroke('M-24 0H26M-22 -3Q4 -11 24 -7M-22 3Q4 11 24 7', '#b0705060', 1.2),
   ];
-  return drawSolid(ROASTED, position, [
+  return drawSolid(GARLIC_SKIN, position, [
     drawPath(getLobedOutline(random, 68, 9, 6), '#c99858'),
     drawMotifRing(9, 38, clove),
     drawSoftSpot({}, 26, 26, '#7a4018', 0.9),
@@ -177,5 +194,5 @@ export function drawGarlicHead(random, position) {
 }
 
 export function drawChickpeas(random, positions) {
-  return drawGrains(random, positions, { length: 28, width: 25, colors: ['#e8b660', '#dfa64c'] });
+  return drawGrains(random, positions, { length: 27, width: 23, colors: ['#f0c470', '#e8b458'] });
 }

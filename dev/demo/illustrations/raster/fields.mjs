@@ -3,7 +3,7 @@ import { memoizeByArguments } from '../../memoize.mjs';
 import { createRandom } from '../../random.mjs';
 
 const NOISE_SIZE = 512;
-const NOISE_AMPLITUDES = [0.125, 0.058, 0.024, 0.008];
+const NOISE_AMPLITUDES = [0.125, 0.054, 0.018, 0.003];
 
 /** Approximates a Gaussian blur with two box blurs per axis. It wraps around the edges. */
 export function blurField(field, width, deviation) {
@@ -52,7 +52,12 @@ export const getNoiseTile = memoizeByArguments((frequency) => {
 const getNoiseOctave = memoizeByArguments((deviation) => {
   const random = createRandom(`noise ${deviation}`);
   const whiteNoise = new Float32Array(NOISE_SIZE ** 2).map(() => random.nextOffset(1));
-  const octave = blurField(whiteNoise, NOISE_SIZE, deviation);
+  // The second blur removes the horizontal and vertical streaks that the first one leaves.
+  const octave = blurField(
+    blurField(whiteNoise, NOISE_SIZE, 0.8 * deviation),
+    NOISE_SIZE,
+    0.42 * deviation,
+  );
   const variance = octave.reduce((sum, value) => sum + value * value, 0) / octave.length;
   return octave.map((value) => value / Math.sqrt(variance));
 });

@@ -8,7 +8,8 @@ const LIGHT_DIRECTION = { x: -0.45, y: -0.54, z: 0.711 };
 /** The unit vector halfway between the light and the viewer. */
 const HALF_VECTOR = { x: -0.243, y: -0.292, z: 0.925 };
 /** Red varies least with the light, which keeps the shaded side warm. */
-const CHANNEL_CONTRAST = [0.46, 0.6, 0.74];
+const SHADE_CONTRAST = [0.36, 0.56, 0.8];
+const LIGHT_CONTRAST = 0.8;
 const HIGHLIGHT_RGB = parseColor('#fff8ea');
 const SHADOW_RGB = parseColor(SHADOW_COLOR);
 const NOISE_CHANNELS = { displacementX: 0, displacementY: 1, bump: 2, mottle: 3 };
@@ -113,7 +114,9 @@ function lightSurface(
         let value = colors[4 * index + channel] / alpha;
         value += (mottleRgb[channel] - value) * mottleWeight;
         value += (edgeRgb[channel] - value) * edgeWeight;
-        value = clampUnit(value * (1 + CHANNEL_CONTRAST[diffuse < 0 ? channel : 0] * diffuse));
+        value = clampUnit(
+          value * (1 + (diffuse < 0 ? SHADE_CONTRAST[channel] : LIGHT_CONTRAST) * diffuse),
+        );
         value += (HIGHLIGHT_RGB[channel] - value) * specular;
         colors[4 * index + channel] = value * alpha;
       }
@@ -130,7 +133,7 @@ function getCosine(normalX, normalY, { x, y, z }) {
 function getHighlight(cosine) {
   const narrow = clampUnit(1 - (1 - cosine) / 0.022);
   const broad = clampUnit(1 - (1 - cosine) / 0.08);
-  return 0.72 * narrow * narrow + 0.14 * broad * broad;
+  return 0.82 * narrow * narrow * (3 - 2 * narrow) + 0.16 * broad * broad;
 }
 
 /** Returns 8-bit straight RGBA: the surface over its cast shadow and its contact shadow. */
