@@ -3,6 +3,7 @@ import {
   createDefinition,
   createElement,
   createRadialGradient,
+  drawPath,
   drawSoftSpot,
   drawStroke,
 } from './svg.mjs';
@@ -29,7 +30,7 @@ export function drawCloth(random, cloth, width, height) {
   const threads = mapRange(Math.ceil(width / bundleWidth), (bundleIndex) => {
     const bundleShift = random.nextOffset(9);
     return mapRange(THREADS_PER_BUNDLE, (threadIndex) => ({
-      x: bundleIndex * bundleWidth + (threadIndex + 0.5) * THREAD_WIDTH - width / 2,
+      x: bundleIndex * bundleWidth + threadIndex * THREAD_WIDTH - width / 2,
       phase: (bundleIndex * bundleWidth) / REPEAT_WIDTH,
       shift: bundleShift + random.nextOffset(9),
     }));
@@ -41,9 +42,9 @@ export function drawCloth(random, cloth, width, height) {
       const axisDistance = 2 * Math.abs(((phase + rowIndex / 2) % 1) - 0.5);
       const length = (0.92 * size - axisDistance) * REPEAT_HEIGHT;
       const centerY = (rowIndex * REPEAT_HEIGHT - height) / 2 + shift;
-      return length > 0
-        ? `M${x} ${(centerY - length / 2).toFixed()}v${(length + random.nextOffset(8)).toFixed()}`
-        : '';
+      const top = Math.round(centerY - length / 2);
+      const bottom = Math.round(centerY + length / 2 + random.nextOffset(8));
+      return length > 0 ? `M${x} ${top}V${bottom}h${THREAD_WIDTH}V${top}Z` : '';
     }).join('');
   }
 
@@ -57,17 +58,15 @@ export function drawCloth(random, cloth, width, height) {
   return [
     fillCanvas(groundColor),
     MEDALLION_SIZES.map((size, index) =>
-      drawStroke(
+      drawPath(
         threads.map((thread) => getDyedSegments(thread, size)).join(''),
         medallionColors[index],
-        THREAD_WIDTH,
-        { 'stroke-linecap': 'butt' },
       ),
     ),
     // A layer of the ground colour lowers the contrast, so the food stands out.
     fillCanvas(`${groundColor}50`),
     fillCanvas(weave),
-    scatterPositions(random, 9, width / 2).map(({ x, y }) => [
+    scatterPositions(random, 6, width / 2).map(({ x, y }) => [
       drawSoftSpot({ x, y, angle: -58 }, 520, 44, '#ffffff', 0.07),
       drawSoftSpot({ x: x + 44, y: y + 24, angle: -58 }, 520, 44, '#000000', 0.22),
     ]),

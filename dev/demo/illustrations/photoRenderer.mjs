@@ -12,6 +12,8 @@ import { joinContent } from './svg.mjs';
 import { VESSELS } from './vessels.mjs';
 
 const DISH_SIZE = 1000;
+/** Width and height. It covers every layout. */
+const CLOTH_SIZE = [1200, 800];
 const JPEG_OPTIONS = { quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false };
 const RASTERIZER_DIRECTORY = new URL('raster/', import.meta.url);
 const RASTERIZER_SOURCE = fs
@@ -26,8 +28,8 @@ const RASTERIZER_SOURCE = fs
  * A JPEG is cached in `cacheDirectory` under the hash of its SVG, its layout and the rasteriser.
  */
 export function createPhotoRenderer(cacheDirectory) {
-  const getClothSprite = memoizeByArguments((cloth, width, height) =>
-    createSprite(width, height, drawCloth(createRandom(cloth), cloth, width, height)),
+  const getClothSprite = memoizeByArguments((cloth) =>
+    createSprite(...CLOTH_SIZE, drawCloth(createRandom(cloth), cloth, ...CLOTH_SIZE)),
   );
   const getVesselSprite = memoizeByArguments((vessel, ceramic) =>
     createSprite(DISH_SIZE, DISH_SIZE, VESSELS[vessel]({ ceramic, random: createRandom(vessel) })),
@@ -39,7 +41,7 @@ export function createPhotoRenderer(cacheDirectory) {
 
   return async function renderPhoto({ layout, dishes, ceramic, cloth }) {
     const { width, height, slots } = LAYOUTS[layout];
-    const background = getClothSprite(cloth, width, height);
+    const background = getClothSprite(cloth);
     // The main dish is composited last, so nothing covers it.
     const layers = dishes
       .map((dish, index) =>
@@ -54,7 +56,7 @@ export function createPhotoRenderer(cacheDirectory) {
     const cacheKey = hashText(
       JSON.stringify([
         JPEG_OPTIONS,
-        background.hash,
+        [background.hash, width, height],
         layers.map(({ sprite, slot }) => [sprite.hash, slot]),
       ]),
     );
@@ -65,6 +67,7 @@ export function createPhotoRenderer(cacheDirectory) {
     const jpeg = await (
       await background.loadImage()
     )
+      .extract({ left: 0, top: 0, width, height })
       .composite(overlays)
       .jpeg(JPEG_OPTIONS)
       .toBuffer();

@@ -65,8 +65,9 @@ function drawGravy(random, radius) {
 export function drawLagman(random) {
   const drawPeppers = (count) =>
     drawStrips(random, spreadPositions(random, count, 205), {
-      length: 92,
-      width: 23,
+      length: 76,
+      width: 21,
+      lineCap: 'round',
       bend: 0.35,
       colors: ['#d82410', '#e03c12', '#4e9420', '#f5b014'],
     });

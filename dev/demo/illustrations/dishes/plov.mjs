@@ -54,10 +54,10 @@ function drawRiceMound(random, riceColors, carrotColors) {
 }
 
 function drawCumin(random) {
-  return drawGrains(random, scatterPositions(random, 90, 310), {
+  return drawGrains(random, scatterPositions(random, 60, 300), {
     length: 12,
     width: 3.2,
-    colors: ['#5c3a18'],
+    colors: ['#8a5a24'],
   });
 }
 
@@ -67,14 +67,14 @@ function drawRaisins(random, count, colors) {
 
 export function drawWeddingPlov(random) {
   return [
-    drawRiceMound(random, ['#f9d576', '#fce29a', '#f5c456', '#fdecb8'], YELLOW_CARROT_COLORS),
+    drawRiceMound(random, ['#f4c862', '#f7d884', '#efb646', '#f8e2a4'], YELLOW_CARROT_COLORS),
     drawCarrots(random, 46, 250, CARROT_COLORS),
     drawChickpeas(random, scatterPositions(random, 34, 300)),
     drawRaisins(random, 34, ['#54181a', '#742a14']),
-    drawMeatChunks(random, spreadPositions(random, 11, 165), 'braised', 50, 40),
+    drawCumin(random),
+    drawMeatChunks(random, spreadPositions(random, 12, 160), 'braised', 54, 42),
     drawQaziSlices(random, getArcPositions(3, 258, 0, 36)),
     toPositions([-250, 62, 150], [-256, -30, 215]).map(drawEggHalf),
-    drawCumin(random),
     drawScallions(random, 16, 190),
     drawPomegranateSeeds(random, 14, 230),
     drawParsley(random, { x: 6, y: 0, angle: -60, scale: 0.8 }),
@@ -86,6 +86,7 @@ export function drawFerganaPlov(random) {
     drawRiceMound(random, ['#eab05c', '#f2c67c', '#e09c46', '#f6d498'], CARROT_COLORS),
     drawCarrots(random, 18, 240, CARROT_COLORS),
     drawRaisins(random, 24, ['#8a1418']),
+    drawCumin(random),
     drawMeatChunks(
       random,
       getRingPositions(8, 150).map((position) => ({
@@ -98,7 +99,6 @@ export function drawFerganaPlov(random) {
     ),
     drawGarlicHead(random, { scale: 1.35 }),
     drawChili({ x: 110, y: 215, angle: -36 }),
-    drawCumin(random),
     drawChoppedHerbs(random, 40, 220),
   ];
 }
@@ -108,10 +108,10 @@ export function drawSamarkandPlov(random) {
     drawRiceMound(random, ['#fbe8b0', '#fef3d0', '#f8dc94'], YELLOW_CARROT_COLORS),
     drawCarrots(random, 150, 240, [...YELLOW_CARROT_COLORS, ...CARROT_COLORS]),
     drawChickpeas(random, scatterPositions(random, 26, 280)),
+    drawCumin(random),
     drawMeatChunks(random, spreadPositions(random, 7, 140), 'braised', 62, 42),
     drawChili({ x: -90, y: -195, angle: -28 }, '#5d9c1e'),
     toPositions([238, 70, 30], [196, 150, 70]).map(drawEggHalf),
-    drawCumin(random),
     drawScallions(random, 16, 160),
     drawPomegranateSeeds(random, 12, 200),
   ];

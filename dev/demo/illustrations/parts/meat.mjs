@@ -1,19 +1,12 @@
 import {
   getBlobOutline,
+  getCrescentOutline,
   getCurveOutline,
   mapRange,
   scatterPositions,
-  spreadPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
-import {
-  createRadialGradient,
-  drawAt,
-  drawPath,
-  drawShape,
-  drawSoftSpot,
-  drawStroke,
-} from '../svg.mjs';
+import { createRadialGradient, drawPath, drawShape, drawSoftSpot, drawStroke } from '../svg.mjs';
 
 const BRAISED = createMaterial({
   bevel: 7,
@@ -54,8 +47,8 @@ const CURED = createMaterial({
   bevel: 3,
   height: 6,
   frequency: 0.06,
-  bump: 1.6,
-  relief: 3,
+  bump: 1.8,
+  relief: 1,
   distortion: 4,
   gloss: 0.6,
   shadow: 5,
@@ -129,23 +122,22 @@ export function drawMeatChunks(random, positions, style, radiusX, radiusY = radi
   });
 }
 
-/** Draws slices of qazi, a horse sausage marbled with fat. */
+/** Draws slices of qazi, a horse sausage with a strip of fat. */
 export function drawQaziSlices(random, positions, radius = 50) {
   return positions.map((position) => {
     const outline = getBlobOutline(random, radius, radius * 0.92, { jitter: 0.04 });
     const marbling = scatterPositions(random, 30, radius).map((point) =>
-      drawStroke(getCurveOutline(point, 16, 7), random.pickItem(['#e0a488a0', '#5e1c1490']), 2),
+      drawStroke(getCurveOutline(point, 16, 7), random.pickItem(['#d8907070', '#5e1c1490']), 2),
     );
-    const fat = spreadPositions(random, 7, radius * 0.72).map((point) =>
-      drawAt(
-        point,
-        drawPath(
-          getBlobOutline(random, radius * random.nextFloat(0.12, 0.3), radius * 0.1, {
-            jitter: 0.4,
-          }),
-          '#f2cc9c',
-        ),
+    const fat = drawPath(
+      getCrescentOutline(
+        { x: 0, y: radius * 0.4 },
+        radius * 2,
+        random.nextOffset(16),
+        radius * 1.6,
       ),
+      '#f2cf88',
+      { stroke: '#e0a070a0', 'stroke-width': 6 },
     );
     const meat = createRadialGradient({ 0: '#b4523c', 100: '#863020' });
     return drawSolid(CURED, position, [

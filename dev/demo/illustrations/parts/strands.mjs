@@ -115,7 +115,10 @@ export function drawNoodles(random, { radius, bundleCount, width, colors }) {
         sweepAngle,
         strandCenter,
       );
-      return drawStrand(random, outline, width, random.pickItem(colors));
+      return [
+        drawStroke(outline, `${darkenColor(colors[0], 0.75)}58`, width * 1.4),
+        drawStrand(random, outline, width, random.pickItem(colors)),
+      ];
     });
   });
   return drawHeap(radius * 0.88, darkenColor(colors[0], 0.6), random.shuffleItems(bundles));
