@@ -3,8 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { appState } from './appState';
+import { TimePicker } from './TimePicker';
 import { appLinks } from './appLinks';
+import { appState } from './appState';
 import { appearance } from './appearance';
 import { camera } from './camera';
 import { clock } from './clock';
@@ -20,7 +21,6 @@ import { photoPicker } from './photoPicker';
 import { tileCache } from './tileCache';
 import { createTileSource } from './tileSource';
 import { tokenStore } from './tokenStore';
-import { TimePicker } from './TimePicker';
 import { createWebSocket } from './webSocket';
 
 export const adapters = {

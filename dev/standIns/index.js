@@ -8,15 +8,15 @@ import { imageCache } from '../../adapters/imageCache';
 import { location } from '../../adapters/location';
 import { createWebSocket } from '../../adapters/webSocket';
 import { IframeMap } from './IframeMap';
+import { TimePicker } from './TimePicker';
 import { appLinks } from './appLinks';
 import { appearance } from './appearance';
-import { fileStore } from './fileStore';
 import { camera } from './camera';
+import { fileStore } from './fileStore';
 import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
-import { TimePicker } from './TimePicker';
 
 export const adapters = {
   appearance,

@@ -8,6 +8,7 @@ import { createTestApp } from '../support/testApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 // jest-expo has no working mock of these libraries' native modules.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-maps', () => require('../fakes/nativeMaps'));
 jest.mock('react-native-webview', () => require('../fakes/webView'));
 jest.mock('expo-location', () => ({

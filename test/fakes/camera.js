@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 export function createFakeCamera() {
@@ -9,7 +9,10 @@ export function createFakeCamera() {
   };
 }
 
-/** Shows a QR code with `text` to the camera for one frame. */
+/** Shows a QR code with `text` to the camera for one frame, without waiting for the outcome. */
 export async function scanCode(text) {
-  await fireEventAsync(await screen.findByTestId('camera'), 'scan', text);
+  const { props } = await screen.findByTestId('camera');
+  await act(async () => {
+    props.onScan(text);
+  });
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { FakeMapView, fakeTileSource } from './MapView';
+import { FakeTimePicker } from './TimePicker';
 import { createFakeCamera } from './camera';
 import { createFakeClock } from './clock';
 import { createEventSource } from './eventSource';
 import { createFakeFileStore } from './fileStore';
 import { createFakeKeyValueStore } from './keyValueStore';
 import { createFakePhotoPicker } from './photoPicker';
-import { FakeTimePicker } from './TimePicker';
 import { createWebSocket } from './webSocket';
 
 /** The adapters of a freshly installed app. Methods that start with `emit` are for tests. */

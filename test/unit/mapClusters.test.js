@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_ZOOM, MIN_ZOOM } from '../../constants/map';
 import { createClusterFinder, findExpansionCamera } from '../../utils/mapClusters';
 
