@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { uploadPhoto } from '../services/api/photoUploads';
+import { createTaskQueue } from '../utils/tasks';
 import { useToast } from './useToast';
 
 /**
@@ -27,7 +28,7 @@ export function usePhotoUpload(onUploaded) {
   const { photoPicker } = adapters;
   const { showError } = useToast();
   const [uploads, setUploads] = useState(/** @type {Upload[]} */ ([]));
-  const queueRef = useRef(Promise.resolve());
+  const [enqueueTask] = useState(createTaskQueue);
   const abortControllersRef = useRef([]);
   const onUploadedRef = useRef(onUploaded);
 
@@ -64,9 +65,7 @@ export function usePhotoUpload(onUploaded) {
   }
 
   function enqueueUpload(upload) {
-    queueRef.current = queueRef.current
-      .then(() => sendUpload(upload))
-      .catch((error) => updateUpload(upload, { error }));
+    enqueueTask(() => sendUpload(upload)).catch((error) => updateUpload(upload, { error }));
   }
 
   function retryUpload(upload) {

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AccountButton } from '../../Components/AccountButton';
 import { BottomBar } from '../../Components/BottomBar';
@@ -12,6 +11,7 @@ import { OfflineBanner } from '../../Components/OfflineBanner';
 import { Screen } from '../../Components/Screen';
 import limits from '../../constants/limits.json';
 import { useStyles } from '../../context/ThemeContext';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import { ManagedRestaurantCard } from './ManagedRestaurantCard';
@@ -51,14 +51,10 @@ function RestaurantList({ dashboard }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { showError } = useToast();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: restaurants, error, refetch } = dashboard.query;
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await refetch({ throwOnError: true }).catch(showError);
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, startRefresh } = useRefresh(() =>
+    refetch({ throwOnError: true }).catch(showError),
+  );
 
   if (!restaurants) {
     return error ? (
@@ -83,7 +79,7 @@ function RestaurantList({ dashboard }) {
         />
       )}
       refreshing={isRefreshing}
-      onRefresh={refreshList}
+      onRefresh={startRefresh}
       contentContainerStyle={styles.list}
     />
   );

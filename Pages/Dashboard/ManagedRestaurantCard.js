@@ -21,14 +21,14 @@ import { SetupProgress } from './SetupProgress';
 export function ManagedRestaurantCard({ restaurant, isSubmitting, onSubmit, onDelete }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { name, status, coverPhoto, ratingAvg, ratingCount } = restaurant;
+  const { name, status, photos, ratingAvg, ratingCount } = restaurant;
   const category = useCategory(restaurant.categoryId);
 
   return (
     <Card style={styles.card}>
       <Row gap="md">
         <RestaurantCover
-          photoId={coverPhoto}
+          photoId={photos[0]}
           icon={category?.icon}
           size="small"
           style={styles.cover}

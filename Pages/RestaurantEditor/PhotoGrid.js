@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { ActionSheet } from '../../Components/ActionSheet';
@@ -16,9 +16,16 @@ export function PhotoGrid({ photoIds, onChange }) {
   const styles = useStyles(createStyles);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isDragRef = useRef(false);
   const otherIds = photoIds.filter((_photoId, index) => index !== selectedIndex);
 
+  function setIsDrag(isDrag) {
+    isDragRef.current = isDrag;
+  }
+
   function selectPhoto(index) {
+    // Dropping a dragged photo also ends a press on it.
+    if (isDragRef.current) return;
     setSelectedIndex(index);
     setIsSheetOpen(true);
   }
@@ -42,10 +49,12 @@ export function PhotoGrid({ photoIds, onChange }) {
         rowGap={spacing.sm}
         columnGap={spacing.sm}
         data={photoIds}
+        onDragStart={() => setIsDrag(true)}
         onDragEnd={({ data }) => onChange(data)}
         renderItem={({ item: photoId, index }) => (
           <Touchable
             aria-label={t('photos.photo', { number: index + 1 })}
+            onPressIn={() => setIsDrag(false)}
             onPress={() => selectPhoto(index)}
           >
             <Photo photoId={photoId} size="medium" style={styles.photo} />

@@ -14,7 +14,6 @@ const STORED_FIELDS = [
   'phone',
   'hours',
   'photos',
-  'coverPhoto',
   'serviceChargePercent',
   'status',
   'rejectReason',

@@ -1,4 +1,5 @@
-import { openTab, pressButton } from './interactions';
+import { VALID_PASSWORD } from '../../dev/fakeServer/accountRoutes';
+import { fillField, openTab, pressButton } from './interactions';
 
 /** Opens the Dashboard or the Curator Queue of an app that was launched with a `role`. */
 export async function openSignedInArea() {
@@ -10,4 +11,11 @@ export async function openSignedInArea() {
 export async function openRestaurantTile(restaurantName, tileLabel) {
   await openSignedInArea();
   await pressButton(`${tileLabel}: ${restaurantName}`);
+}
+
+/** Fills in and submits the open sign-in screen. */
+export async function signIn(email, password = VALID_PASSWORD) {
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }

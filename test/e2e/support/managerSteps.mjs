@@ -64,3 +64,10 @@ export async function submitRestaurant(page, t) {
   await clickButton(page, t('dashboard.submit'));
   await expect(page.getByText(t('dashboard.submitted'))).toBeVisible();
 }
+
+/** Picks `files`, as Playwright's `setFiles` takes them, on the editor's photo step. */
+export async function addPhotos(page, t, files) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, t('photos.add'));
+  await (await fileChooser).setFiles(files);
+}

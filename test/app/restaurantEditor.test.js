@@ -1,0 +1,250 @@
+import { screen } from '@testing-library/react-native';
+import { getMapProps, pressMap } from '../fakes/MapView';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  pressRadio,
+} from '../support/interactions';
+import {
+  openNewRestaurant,
+  openRestaurantEditor,
+  saveRestaurant,
+} from '../support/restaurantEditor';
+
+const PIN = { lat: 41.379, lng: 60.36 };
+
+const findOfflineMessage = () => screen.findByText(/The server cannot be reached/);
+
+async function fillRequiredFields() {
+  await fillField('Name', 'Anhor');
+  await pressRadio('Teahouse');
+  await pressButton('Next');
+  await pressButton(/^City/);
+  await pressRadio('Khiva');
+  await fillField('District', 'Ichan qalʼa');
+  await fillField('Street and building', 'Polvon qori 4');
+  await pressMap(PIN);
+  await pressButton('Next');
+  await pressButton('Next');
+}
+
+describe('saving', () => {
+  test('a draft with only a name appears on the Dashboard', async () => {
+    await openNewRestaurant();
+
+    await fillField('Name', ' Anhor ');
+    await saveRestaurant();
+
+    expect(await screen.findByRole('button', { name: 'Profile: Anhor' })).toBeVisible();
+  });
+
+  test('the phone and the service charge are accepted as typed', async () => {
+    const { restaurant } = await openRestaurantEditor('About');
+
+    await fillField('Phone', '(90) 123-45-67');
+    await fillField('Service charge', '12%');
+    await saveRestaurant();
+
+    expect(restaurant).toMatchObject({ phone: '+998901234567', serviceChargePercent: 12 });
+  });
+
+  test('an invalid value on another step opens that step', async () => {
+    await openRestaurantEditor('About');
+    await fillField('Phone', '123');
+    await pressControl('tab', 'Hours');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Enter 9 digits/)).toBeVisible();
+  });
+
+  test('a failed save keeps the input and gives the cause', async () => {
+    const { server } = await openNewRestaurant();
+    server.dropRequests();
+
+    await fillField('Name', 'Anhor');
+    await pressButton('Save draft');
+
+    expect(await findOfflineMessage()).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Anhor');
+  });
+
+  test.each(['dropRequests', 'dropResponses'])(
+    'a retry after %s leaves one restaurant',
+    async (faultName) => {
+      const { server } = await openNewRestaurant();
+      const endFault = server[faultName]('POST /manager/restaurants');
+      await fillField('Name', 'Anhor');
+      await pressButton('Save draft');
+      await findOfflineMessage();
+      endFault();
+
+      await fillField('Name', 'Anhor Choyxonasi');
+      await saveRestaurant();
+
+      expect(server.database.restaurants).toMatchObject([{ name: 'Anhor Choyxonasi' }]);
+    },
+  );
+
+  test('leaving with unsaved changes asks first', async () => {
+    await openNewRestaurant();
+    await fillField('Name', 'Anhor');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('submitting', () => {
+  test('a new restaurant is submitted from the last step', async () => {
+    const { server } = await openNewRestaurant();
+
+    await fillRequiredFields();
+    await pressButton('Submit');
+
+    expect(await screen.findByText('Pending')).toBeVisible();
+    expect(server.database.restaurants).toMatchObject([
+      { name: 'Anhor', categoryId: 'teahouse', cityId: 'khiva', hours: null, ...PIN },
+    ]);
+  });
+
+  test('Next stays on a step with a missing field', async () => {
+    await openNewRestaurant();
+    await fillField('Name', 'Anhor');
+
+    await pressButton('Next');
+
+    expect(await screen.findByText('This is required')).toBeVisible();
+    expect(screen.getByRole('tab', { name: 'About' })).toBeSelected();
+  });
+
+  test('filling in a missing field removes its error', async () => {
+    await openRestaurantEditor('Address', { status: 'draft', lat: null, lng: null });
+    await pressButton('Next');
+    await screen.findByText('This is required');
+
+    await pressMap(PIN);
+
+    expect(screen.queryByText('This is required')).toBeNull();
+  });
+
+  test('Submit leads to the step of a missing field', async () => {
+    await openRestaurantEditor('Photos', { status: 'draft', district: null });
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('This is required')).toBeVisible();
+    expect(screen.getByRole('tab', { name: 'Address' })).toBeSelected();
+  });
+
+  test('a pin that the server refuses is marked on its step', async () => {
+    const { restaurant, server } = await openRestaurantEditor('Photos', { status: 'draft' });
+    server.failRequests(`POST /manager/restaurants/${restaurant.id}/submit`, {
+      status: 422,
+      code: 'validation_failed',
+      errors: [{ field: 'lat', code: 'outside_uzbekistan' }],
+    });
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('The pin must be in Uzbekistan')).toBeVisible();
+    expect(screen.getByRole('tab', { name: 'Address' })).toBeSelected();
+  });
+
+  test('a submission whose response was lost is not sent twice', async () => {
+    const { restaurant, server } = await openRestaurantEditor('Photos', { status: 'draft' });
+    const submitRoute = `POST /manager/restaurants/${restaurant.id}/submit`;
+    server.dropResponses(submitRoute);
+    await pressButton('Submit');
+    await findOfflineMessage();
+
+    await pressButton(/^(Submit|Save)$/);
+
+    expect(await screen.findByText('Pending')).toBeVisible();
+    expect(server.findRequests(submitRoute)).toHaveLength(1);
+  });
+
+  test('a rejected restaurant shows the reason in the editor', async () => {
+    await openRestaurantEditor('Address', { status: 'rejected', rejectReason: 'Wrong street.' });
+
+    expect(screen.getByText('Wrong street.')).toBeVisible();
+  });
+});
+
+describe('an approved restaurant', () => {
+  test('a new name is saved after the warning is confirmed', async () => {
+    const { restaurant } = await openRestaurantEditor('About');
+    await fillField('Name', 'Yangi Chinor');
+    await pressButton('Save');
+    await screen.findByText(/leaves the guide and its table codes stop working/);
+
+    await pressDialogButton('Save and submit');
+
+    await screen.findByText('Saved');
+    expect(restaurant.name).toBe('Yangi Chinor');
+  });
+
+  test('cancelling the warning keeps a new address in the form, unsent', async () => {
+    const { restaurant, server } = await openRestaurantEditor('Address');
+    await fillField('Street and building', 'Navoiy 1');
+    await pressButton('Save');
+
+    await pressDialogButton('Cancel');
+
+    await screen.findByRole('button', { name: 'Save', busy: false });
+    expect(screen.getByLabelText('Street and building')).toHaveDisplayValue('Navoiy 1');
+    expect(server.findRequests(`PUT /manager/restaurants/${restaurant.id}`)).toEqual([]);
+  });
+
+  test('spaces around the name cause no warning', async () => {
+    const { restaurant } = await openRestaurantEditor('About');
+
+    await fillField('Name', `${restaurant.name} `);
+    await pressButton('Save');
+
+    expect(await screen.findByText('Saved')).toBeVisible();
+  });
+});
+
+describe('the pin', () => {
+  test('without a pin, the map shows the chosen city', async () => {
+    await openRestaurantEditor('Address', { status: 'draft', lat: null, lng: null });
+
+    await pressButton(/^City/);
+    await pressRadio('Khiva');
+
+    expect(getMapProps().camera.center).toEqual({ lat: 41.3783, lng: 60.3639 });
+  });
+
+  test('the current position places the pin', async () => {
+    const { adapters, restaurant } = await openRestaurantEditor('Address');
+    adapters.location.getPosition.mockResolvedValue(PIN);
+
+    await pressButton('Use my current position');
+    await saveRestaurant();
+
+    expect(restaurant).toMatchObject(PIN);
+  });
+
+  test('a refused location permission links to the system settings', async () => {
+    const { adapters } = await openRestaurantEditor('Address');
+    adapters.location.requestPermission.mockResolvedValue(false);
+
+    await pressButton('Use my current position');
+    await pressButton('Open settings');
+
+    expect(adapters.linkOpener.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('a position that cannot be found is reported', async () => {
+    const { adapters } = await openRestaurantEditor('Address');
+    adapters.location.getPosition.mockRejectedValue(new Error('Location services are disabled'));
+
+    await pressButton('Use my current position');
+
+    expect(await screen.findByText(/Your position could not be found/)).toBeVisible();
+  });
+});
