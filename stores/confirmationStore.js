@@ -21,7 +21,7 @@ export function createConfirmationStore() {
 
     submitAnswer(isConfirmed) {
       set({ request: null });
-      resolveAnswer(isConfirmed);
+      resolveAnswer?.(isConfirmed);
     },
   }));
 }

@@ -8,7 +8,7 @@ const AUTHENTICATED_ROUTE = /^\/(manager\/|curator\/|account$|auth\/logout$)/;
 /** The first element of every query key whose data belongs to the signed-in user. */
 const PRIVATE_QUERY_SCOPES = ['manager', 'curator'];
 
-export function createSessionStore({ adapters, client, queryClient }) {
+export function createSessionStore({ adapters, client, confirmationStore, queryClient }) {
   const storedSession = createStoredValue(adapters.tokenStore, 'session');
 
   const store = createStore((set, get) => ({
@@ -36,7 +36,11 @@ export function createSessionStore({ adapters, client, queryClient }) {
 
     async startSession({ token, user }) {
       await storedSession.write({ token, user });
-      if (user.id !== get().user?.id) removePrivateQueries();
+      if (user.id !== get().user?.id) {
+        removePrivateQueries();
+        // A question that waited below sign-in can name the previous user's restaurant.
+        confirmationStore.getState().submitAnswer(false);
+      }
       set({ token, user, isExpired: false, signInPrompt: 'closed' });
       PRIVATE_QUERY_SCOPES.forEach((scope) => queryClient.invalidateQueries({ queryKey: [scope] }));
     },

@@ -27,7 +27,9 @@ export function RestaurantForm({ restaurant, initialStep }) {
       variant={variant}
       label={t(`restaurantEditor.actions.${action}`)}
       isLoading={editor.runningAction === action}
-      onPress={() => editor.runAction(action)}
+      onPress={() => {
+        editor.runAction(action);
+      }}
     />
   );
 

@@ -6,7 +6,8 @@ import { createTestApp } from '../support/testApp';
 
 jest.mock('../../navigation/curatorRoutes', () => {
   const { Text } = require('react-native');
-  return { curatorRoutes: [{ name: 'CuratorQueue', component: () => <Text>CuratorQueue</Text> }] };
+  const QueueScreen = () => <Text>CuratorQueue</Text>;
+  return { curatorRoutes: [{ name: 'CuratorQueue', component: QueueScreen }] };
 });
 
 const EMAIL = 'aziz@piyola.test';

@@ -12,6 +12,8 @@ import {
   openRestaurantEditor,
   saveRestaurant,
 } from '../support/restaurantEditor';
+import { openSignedInArea } from '../support/signedInArea';
+import { createTestApp } from '../support/testApp';
 
 const PIN = { lat: 41.379, lng: 60.36 };
 
@@ -29,6 +31,20 @@ async function fillRequiredFields() {
   await pressButton('Next');
   await pressButton('Next');
 }
+
+test('categories that failed to load can be retried', async () => {
+  const { server, launch } = await createTestApp({ role: 'manager' });
+  const endFault = server.failRequests('GET /categories');
+  await launch();
+  await openSignedInArea();
+  await pressButton('New restaurant');
+  await screen.findByText(/The server has a problem/);
+  endFault();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('radio', { name: 'Teahouse' })).toBeVisible();
+});
 
 describe('saving', () => {
   test('a draft with only a name appears on the Dashboard', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { VALID_CODE, VALID_PASSWORD } from '../../dev/fakeServer/accountRoutes';
-import { fillField, pressButton } from '../support/interactions';
+import { fillField, pressButton, returnFromBackground } from '../support/interactions';
 import { openRestaurantEditor, saveRestaurant } from '../support/restaurantEditor';
 import { openSignedInArea, signIn } from '../support/signedInArea';
 import { createTestApp } from '../support/testApp';
@@ -78,6 +78,25 @@ test('saving again reopens a closed sign-in', async () => {
   await pressButton('Save');
 
   expect(await findSignInPrompt()).toBeVisible();
+});
+
+test.each([
+  ['manager@piyola.test', 1],
+  ['other@piyola.test', 0],
+])('a dialog interrupted by sign-in as %s shows %i times', async (email, expectedCount) => {
+  const { adapters, server, launch } = await createTestApp({ role: 'manager' });
+  server.database.addRestaurant({ name: 'Anhor' });
+  await launch();
+  await openSignedInArea();
+  await pressButton('More actions: Anhor');
+  await pressButton('Delete restaurant');
+  server.database.usersByToken.clear();
+  await returnFromBackground(adapters);
+
+  await signIn(email);
+
+  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeNull());
+  expect(screen.queryAllByText('Delete “Anhor”?')).toHaveLength(expectedCount);
 });
 
 test('a screen that could not load offers sign-in', async () => {

@@ -1,4 +1,5 @@
 import { addPhotos, getField, openEditorStep } from '../e2e/support/managerSteps.mjs';
+import { getMapFrame } from '../e2e/support/mapSteps.mjs';
 import { clickButton, openRestaurantTile, openSignedInArea } from '../e2e/support/signedInArea.mjs';
 import { EXTREME_NAME } from './extremeRestaurant.mjs';
 import { expect, test } from './fixtures.mjs';
@@ -44,7 +45,7 @@ test('editor of an approved restaurant', async ({ backend, captureScreen, openAp
   await captureScreen('editor-offline');
 
   await clickButton(page, t('restaurantEditor.actions.next'));
-  await expect(page.frameLocator('iframe').locator('.leaflet-marker-icon')).toBeAttached();
+  await expect(getMapFrame(page).locator('.leaflet-marker-icon')).toBeAttached();
   await captureScreen('editor-address');
 
   await openEditorStep(page, t, 'hours');

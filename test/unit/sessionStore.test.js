@@ -1,5 +1,6 @@
 import { createHttpClient } from '../../config/httpClient';
 import { createQueryClient } from '../../config/queryClient';
+import { createConfirmationStore } from '../../stores/confirmationStore';
 import { createSessionStore } from '../../stores/sessionStore';
 import { createFakeKeyValueStore } from '../fakes/keyValueStore';
 
@@ -10,7 +11,12 @@ test.each([
   const client = createHttpClient('https://piyola.test');
   client.defaults.adapter = () => Promise.reject({ response: { data: { code: 'unauthorized' } } });
   const adapters = { tokenStore: createFakeKeyValueStore() };
-  const store = createSessionStore({ adapters, client, queryClient: createQueryClient() });
+  const store = createSessionStore({
+    adapters,
+    client,
+    confirmationStore: createConfirmationStore(),
+    queryClient: createQueryClient(),
+  });
   await store.getState().startSession({ token: 'revoked', user: { id: 'aziz' } });
   await expect(client.get('/manager/restaurants')).rejects.toThrow();
   store.getState().dismissSignInPrompt();

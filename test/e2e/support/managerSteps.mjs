@@ -1,5 +1,6 @@
-// A new manager's way to a submitted restaurant. Each exported flow ends on the Dashboard.
+// A manager's steps. Registering, creating and submitting each end on the Dashboard.
 import { expect } from '@playwright/test';
+import { getMapFrame } from './mapSteps.mjs';
 import { clickButton, openSignedInArea } from './signedInArea.mjs';
 
 export function getField(page, label) {
@@ -50,7 +51,7 @@ export async function createRestaurant(page, t, name) {
   await page.getByRole('radio').first().click();
   await getField(page, t('restaurantEditor.district')).fill('Chilonzor');
   await getField(page, t('restaurantEditor.address')).fill('Bunyodkor shoh koʻchasi 12');
-  const map = page.frameLocator('iframe[title=Map]');
+  const map = getMapFrame(page);
   await expect(map.locator('.leaflet-tile-loaded').first()).toBeVisible();
   await map.locator('#map').click();
   await expect(page.getByText(t('restaurantEditor.pin.moveHint'))).toBeVisible();
