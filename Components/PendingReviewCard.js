@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useConfirmation } from '../hooks/useConfirmation';
+import { useRefresh } from '../hooks/useRefresh';
 import { useReviewQueueStore, useReviewSenderStore } from '../hooks/useStores';
 import { useToast } from '../hooks/useToast';
 import { useTranslation } from '../hooks/useTranslation';
@@ -28,6 +29,9 @@ export function PendingReviewCard({ pendingReview }) {
   const retryReview = useReviewSenderStore((sender) => sender.retryReview);
   const { localId, payload, lastError } = pendingReview;
   const status = getPendingStatus(pendingReview);
+  const { isRefreshing: isRetrying, startRefresh: startRetry } = useRefresh(() =>
+    retryReview(localId),
+  );
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -55,7 +59,8 @@ export function PendingReviewCard({ pendingReview }) {
             icon="refresh"
             variant="tonal"
             isCompact
-            onPress={() => retryReview(localId)}
+            isLoading={isRetrying}
+            onPress={startRetry}
           />
         </>
       )}

@@ -63,3 +63,12 @@ test('settings show the app version', async () => {
 
   expect(screen.getByText(/^Piyola \d+\.\d+\.\d+$/)).toBeVisible();
 });
+
+test('the Privacy page says what leaves the phone', async () => {
+  await openSettings();
+
+  await pressButton('Privacy');
+
+  expect(await screen.findByText(/Yandex sees .* which map area you view/)).toBeOnTheScreen();
+  expect(screen.getByText(/search for places goes to our server/)).toBeOnTheScreen();
+});

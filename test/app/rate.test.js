@@ -1,0 +1,360 @@
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { buildQuestion, buildQuestionnaire } from '../../dev/fakeServer/builders';
+import { createStoredValue } from '../../services/storedValue';
+import { createTableStore } from '../../stores/tableStore';
+import { DAY_MS, MINUTE_MS } from '../../utils/tashkentTime';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressDialogButton,
+  pressRadio,
+} from '../support/interactions';
+import { chooseStars, createRestaurantApp, sendReview } from '../support/restaurantSteps';
+
+const ALREADY_RATED = 'You already rated this place today';
+
+async function openRateScreen(questions = []) {
+  const questionnaire = buildQuestionnaire({ questions: questions.map(buildQuestion) });
+  const app = await createRestaurantApp({ questionnaire });
+  await app.openRestaurant();
+  await pressButton('Rate this place');
+  return app;
+}
+
+async function getSentPayload(server) {
+  await screen.findByText('Thank you');
+  return server.findRequests('POST /reviews').at(-1).body;
+}
+
+describe('the form', () => {
+  test('answers of all four types are sent', async () => {
+    const { server } = await openRateScreen([
+      { id: 'served.hot', required: true },
+      { id: 'speed', type: 'stars', prompt: { en: 'Speed' } },
+      { id: 'best', type: 'choice', options: ['a', 'b'], optionLabels: [{ en: 'Food' }, {}] },
+      { id: 'idea', type: 'text', prompt: { en: 'Ideas' } },
+    ]);
+
+    await pressRadio('No');
+    await fireEventAsync.press(within(screen.getByLabelText('Speed')).getByLabelText('2 stars'));
+    await pressRadio('Food');
+    await fillField('Ideas', ' More tea ');
+    await sendReview();
+
+    expect((await getSentPayload(server)).answers).toEqual({
+      'served.hot': false,
+      speed: 2,
+      best: 'a',
+      idea: 'More tea',
+    });
+  });
+
+  test.each([
+    ['  Tasty \n', 'Tasty'],
+    ['   ', null],
+  ])('the comment %j is sent as %j', async (comment, expected) => {
+    const { server } = await openRateScreen();
+
+    await sendReview({ comment });
+
+    expect((await getSentPayload(server)).comment).toBe(expected);
+  });
+
+  test('stars are required', async () => {
+    await openRateScreen();
+
+    await pressButton('Send review');
+
+    expect(await screen.findByText('Choose 1 to 5 stars')).toBeOnTheScreen();
+  });
+
+  test('an unanswered required question stops the review', async () => {
+    const { server } = await openRateScreen([{ required: true }]);
+
+    await sendReview();
+
+    expect(await screen.findByText('Answer this question')).toBeOnTheScreen();
+    expect(server.findRequests('POST /reviews')).toEqual([]);
+  });
+
+  test('a comment past the limit names the limit', async () => {
+    await openRateScreen();
+
+    await sendReview({ comment: 'a'.repeat(1001) });
+
+    expect(await screen.findByText(/^At most 1\D+000 characters$/)).toBeOnTheScreen();
+  });
+
+  test('a question that other stars hide is neither required nor sent', async () => {
+    const { server } = await openRateScreen([{ required: true, displayCondition: 'lowRating' }]);
+    await chooseStars(2);
+    await pressRadio('No');
+
+    await sendReview({ stars: 5 });
+
+    expect((await getSentPayload(server)).answers).toEqual({});
+  });
+
+  test('closing a started review asks first', async () => {
+    await openRateScreen();
+    await fillField('Comment', 'Tasty');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('a full disk keeps the form and says so', async () => {
+    const { adapters } = await openRateScreen();
+    adapters.keyValueStore.maxBytes = 0;
+
+    await sendReview({ comment: 'Tasty' });
+
+    expect(await screen.findByText(/Could not save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Tasty');
+  });
+
+  test('a full cache does not block a review', async () => {
+    const { adapters, openRestaurant } = await createRestaurantApp({
+      description: 'ы'.repeat(1000),
+    });
+    await openRestaurant();
+    await pressButton('Rate this place');
+    adapters.keyValueStore.maxBytes = adapters.keyValueStore.countUsedBytes();
+
+    await sendReview();
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+
+  test('a 422 reloads the questionnaire and marks what is missing', async () => {
+    const { server, restaurant } = await openRateScreen();
+    const question = buildQuestion({ id: 'hot', required: true });
+    restaurant.questionnaire = buildQuestionnaire({ questions: [question] });
+    const endFailure = server.failRequests('POST /reviews', {
+      status: 422,
+      code: 'validation_failed',
+      errors: [{ field: 'answers.hot', code: 'required' }],
+    });
+
+    await sendReview({ comment: 'Tasty' });
+    await screen.findByText('Answer this question');
+    endFailure();
+    await pressRadio('Yes');
+    await pressButton('Send review');
+
+    expect(await getSentPayload(server)).toMatchObject({
+      questionnaireId: restaurant.questionnaire.id,
+      answers: { hot: true },
+      comment: 'Tasty',
+    });
+  });
+});
+
+describe('a scanned table', () => {
+  async function openAtTable(tabName) {
+    const app = await createRestaurantApp();
+    const { adapters, restaurant } = app;
+    const tableStore = createTableStore({ adapters, durableStore: adapters.keyValueStore });
+    await tableStore.getState().rememberTable(restaurant.id, 'table005');
+    await app.openRestaurant(tabName);
+    return app;
+  }
+
+  test('goes with one review', async () => {
+    const { server } = await openAtTable('Menu');
+    await screen.findByText('Table attached');
+
+    await pressButton('Rate this place');
+    await sendReview();
+
+    expect((await getSentPayload(server)).tableToken).toBe('table005');
+    await waitFor(() => expect(screen.queryByText('Table attached')).toBeNull());
+  });
+
+  test('can be removed', async () => {
+    const { server } = await openAtTable();
+    await pressButton('Rate this place');
+
+    await pressButton('Table attached. Remove');
+    await sendReview();
+
+    expect((await getSentPayload(server)).tableToken).toBeNull();
+  });
+
+  test('is not part of a shared link', async () => {
+    const { adapters, server, restaurant } = await openAtTable();
+
+    await pressButton('Share');
+
+    expect(adapters.linkSharer.shareLink).toHaveBeenCalledWith({
+      title: restaurant.name,
+      url: `${server.url}/r/${restaurant.id}`,
+    });
+  });
+});
+
+describe('after a sent review', () => {
+  async function rateRestaurant() {
+    const app = await openRateScreen();
+    await sendReview({ stars: 4, comment: 'Tasty' });
+    await screen.findByText('Thank you');
+    return app;
+  }
+
+  test('the list and the average show it', async () => {
+    await rateRestaurant();
+
+    await openTab('Reviews');
+
+    expect(await screen.findByText('Tasty')).toBeOnTheScreen();
+    expect(await screen.findByText('4.0')).toBeOnTheScreen();
+  });
+
+  test('the Home card shows the new average', async () => {
+    await rateRestaurant();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('4.0 (1)')).toBeOnTheScreen();
+  });
+
+  test('the form stays closed, also after a restart', async () => {
+    const { openRestaurant } = await rateRestaurant();
+    await openRestaurant();
+
+    await pressButton('Rate this place');
+
+    expect(await screen.findByText(ALREADY_RATED)).toBeOnTheScreen();
+    expect(screen.getByText('You can rate it again after 5 January, 12:00.')).toBeOnTheScreen();
+  });
+
+  test('the form opens again after 24 hours', async () => {
+    const { adapters } = await rateRestaurant();
+    adapters.clock.advanceBy(DAY_MS);
+
+    await pressButton('Rate this place');
+
+    expect(await screen.findByRole('button', { name: 'Send review' })).toBeOnTheScreen();
+  });
+});
+
+test('a 409 shows that the place is already rated', async () => {
+  const { server } = await openRateScreen();
+  server.failRequests('POST /reviews', { status: 409, code: 'duplicate_review' });
+
+  await sendReview();
+
+  expect(await screen.findByText(ALREADY_RATED)).toBeOnTheScreen();
+});
+
+test('a review whose response was lost ends as exactly one review', async () => {
+  const { adapters, server } = await openRateScreen();
+  const endFault = server.dropResponses('POST /reviews');
+  await sendReview();
+  await screen.findByText('Will send when online');
+
+  endFault();
+  adapters.clock.advanceBy(5000);
+
+  expect(await screen.findByText(/Your review of Chinor Osh Markazi was sent/)).toBeOnTheScreen();
+  expect(server.database.reviews).toHaveLength(1);
+  expect(screen.queryByText(ALREADY_RATED)).toBeNull();
+});
+
+describe('a queued review', () => {
+  async function queueReview(startFault = (server) => server.dropRequests()) {
+    const app = await openRateScreen();
+    const endFault = startFault(app.server);
+    await sendReview({ comment: 'Tasty' });
+    await fireEventAsync.press(await screen.findByText('Will send when online'));
+    return { ...app, endFault };
+  }
+
+  async function openUnsentReviews(launch) {
+    await launch();
+    await openTab('Settings');
+    await pressButton(/Unsent reviews/);
+  }
+
+  test('shows in Reviews after a restart', async () => {
+    const { openRestaurant } = await queueReview();
+
+    await openRestaurant('Reviews');
+
+    expect(await screen.findByText('Tasty')).toBeOnTheScreen();
+    expect(screen.getByText('Will send when online')).toBeOnTheScreen();
+  });
+
+  test('is offered for editing instead of a second review', async () => {
+    await queueReview();
+
+    await pressButton('Rate this place');
+    await screen.findByText(ALREADY_RATED);
+    await pressButton('Edit review');
+
+    expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Tasty');
+  });
+
+  test('is "Not sent" after 10 attempts, until Retry sends it', async () => {
+    const { adapters, server, endFault } = await queueReview((fakeServer) =>
+      fakeServer.failRequests('POST /reviews'),
+    );
+    await openTab('Reviews');
+    const storedQueue = createStoredValue(adapters.keyValueStore, 'reviewQueue');
+    for (let attempts = 2; attempts <= 10; attempts += 1) {
+      adapters.clock.advanceBy(5 * MINUTE_MS);
+      await waitFor(async () =>
+        expect(await storedQueue.read()).toMatchObject({ pendingReviews: [{ attempts }] }),
+      );
+    }
+    await screen.findByText('Not sent');
+    expect(screen.getByText(/The server has a problem/)).toBeOnTheScreen();
+
+    endFault();
+    await pressButton('Retry');
+
+    await waitFor(() => expect(server.database.reviews).toMatchObject([{ comment: 'Tasty' }]));
+  });
+
+  test('can be edited from Settings', async () => {
+    const { server, launch, endFault } = await queueReview();
+    await openUnsentReviews(launch);
+
+    await pressButton('Edit');
+    endFault();
+    await sendReview({ stars: 2 });
+
+    await waitFor(() =>
+      expect(server.database.reviews).toMatchObject([{ stars: 2, comment: 'Tasty' }]),
+    );
+  });
+
+  test('can be deleted from Settings', async () => {
+    const { launch } = await queueReview();
+    await openUnsentReviews(launch);
+
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  });
+
+  test('returns after a failed read of the queue', async () => {
+    const { adapters, launch } = await queueReview();
+    const { getItem } = adapters.keyValueStore;
+    const failingRead = jest
+      .spyOn(adapters.keyValueStore, 'getItem')
+      .mockImplementation((key) =>
+        key === 'reviewQueue' ? Promise.reject(new Error('database is locked')) : getItem(key),
+      );
+    await openUnsentReviews(launch);
+    await screen.findByText(/Nothing has been deleted/);
+
+    failingRead.mockRestore();
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Tasty')).toBeOnTheScreen();
+  });
+});
