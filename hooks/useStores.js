@@ -17,6 +17,7 @@ export const useLocationStore = createStoreHook('locationStore');
 export const useRestaurantStore = createStoreHook('restaurantStore');
 export const useReviewQueueStore = createStoreHook('reviewQueueStore');
 export const useReviewSenderStore = createStoreHook('reviewSenderStore');
+export const useSavedCityStore = createStoreHook('savedCityStore');
 export const useSessionStore = createStoreHook('sessionStore');
 export const useSettingsStore = createStoreHook('settingsStore');
 export const useTableStore = createStoreHook('tableStore');
