@@ -33,13 +33,14 @@ export function PendingReviewCard({ pendingReview }) {
     retryReview(localId),
   );
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function confirmDeletion() {
+    requestConfirmation({
       title: t('reviews.pending.deleteTitle'),
       message: t('reviews.pending.deleteMessage'),
       confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) await deleteReview(localId).catch(showError);
+    })
+      .then((isConfirmed) => isConfirmed && deleteReview(localId))
+      .catch(showError);
   }
 
   return (

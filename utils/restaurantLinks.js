@@ -23,3 +23,8 @@ export function parseRestaurantLink(text, serverUrl) {
 export function parseAppLink(url, serverUrl) {
   return parseRestaurantLink(url.replace(APP_LINK_PREFIX, `${serverUrl}/`), serverUrl);
 }
+
+/** The link to share. It has no table token, and opens the app or the web menu. */
+export function buildRestaurantLink(serverUrl, restaurantId) {
+  return `${serverUrl}/r/${restaurantId}`;
+}

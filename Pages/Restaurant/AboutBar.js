@@ -10,7 +10,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
-import { getRestaurantPageUrl } from '../../services/api/publicRestaurants';
+import { buildRestaurantLink } from '../../utils/restaurantLinks';
 
 /** Round buttons over the gallery. With `isSolid`, a plain bar that also shows the name. */
 export function AboutBar({ restaurant, isSolid }) {
@@ -22,7 +22,7 @@ export function AboutBar({ restaurant, isSolid }) {
   const insets = useSafeAreaInsets();
 
   function shareRestaurant() {
-    const url = getRestaurantPageUrl(serverUrl, restaurant.id);
+    const url = buildRestaurantLink(serverUrl, restaurant.id);
     adapters.linkSharer.shareLink({ title: restaurant.name, url }).catch(showError);
   }
 

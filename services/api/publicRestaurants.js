@@ -30,11 +30,6 @@ export function fetchReviewPage(client, restaurantId, { cursor, etag }) {
   return fetchIfModified(client, `/restaurants/${restaurantId}/reviews`, { etag, params });
 }
 
-/** The link to share. It has no table token, and opens the app or the HTML menu. */
-export function getRestaurantPageUrl(serverUrl, restaurantId) {
-  return `${serverUrl}/r/${restaurantId}`;
-}
-
 /** Resolves to a page of summaries with `matchedItems`, best match first. */
 export async function fetchSearchPage(
   client,

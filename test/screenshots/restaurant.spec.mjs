@@ -18,14 +18,9 @@ const waitForHeading = (page, name) =>
 const failRequest = (route) =>
   route.fulfill({ status: 500, json: { status: 500, code: 'internal_error' } });
 
-/** Restarts the open app with a remembered table, and opens the menu. */
-async function openMenuAtTable(page, t, backend) {
-  const { id } = await backend.findRestaurant(NAME);
-  const value = [{ restaurantId: id, token: 'table005', expiresAt: Number.MAX_SAFE_INTEGER }];
-  await page.evaluate((text) => localStorage.setItem('tables', text), JSON.stringify({ version: 1, value }));
-  await page.reload();
-  await openRestaurant(page, NAME);
-  await openRestaurantTab(page, t, 'menu');
+function getTablePath(backend) {
+  const { pathname, search } = new URL(backend.demoTables[0].url);
+  return pathname + search;
 }
 
 async function openSettingsRow(page, t, name) {
@@ -34,14 +29,16 @@ async function openSettingsRow(page, t, name) {
   await waitForHeading(page, name);
 }
 
-test('about', async ({ captureScreen, openApp, page, t }) => {
+test('about', async ({ backend, captureScreen, openApp, page, t }) => {
+  const { id } = await backend.findRestaurant(NAME);
+  const { photos } = await backend.diner.get(`/restaurants/${id}`);
   await openApp();
   await openRestaurant(page, NAME);
   await waitForHeading(page, t('restaurant.hours.title'));
   await captureScreen('restaurant-about');
 
   await page
-    .getByRole('button', { name: t('restaurant.photoLabel', { number: 1, total: 5 }) })
+    .getByRole('button', { name: t('restaurant.photoLabel', { number: 1, total: photos.length }) })
     .click();
   await captureScreen('restaurant-photo-viewer');
   await clickButton(page, t('common.close'));
@@ -54,8 +51,7 @@ test('about', async ({ captureScreen, openApp, page, t }) => {
 });
 
 test('menu', async ({ backend, captureScreen, openApp, page, t }) => {
-  await openApp();
-  await openMenuAtTable(page, t, backend);
+  await openApp({ path: getTablePath(backend) });
   await page.getByRole('radio').nth(1).click();
   await captureScreen('restaurant-menu');
 
@@ -134,8 +130,7 @@ test('extreme and empty', async ({ backend, captureScreen, openApp, page, t }) =
 });
 
 test('rate', async ({ backend, captureScreen, openApp, page, t }) => {
-  await openApp();
-  await openMenuAtTable(page, t, backend);
+  await openApp({ path: getTablePath(backend) });
   await clickButton(page, t('rate.title'));
   await clickButton(page, t('rate.send'));
   await expect(page.getByText(t('rate.starsRequired'))).toBeVisible();
