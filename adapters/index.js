@@ -9,6 +9,8 @@ import { appState } from './appState';
 import { appearance } from './appearance';
 import { camera } from './camera';
 import { clock } from './clock';
+import { documentPicker } from './documentPicker';
+import { fileSharer } from './fileSharer';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { imageCache } from './imageCache';
@@ -31,6 +33,8 @@ export const adapters = {
   clock,
   createUuid: randomUUID,
   createWebSocket,
+  documentPicker,
+  fileSharer,
   fileStore,
   getLocales,
   haptics,

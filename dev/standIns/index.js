@@ -12,6 +12,8 @@ import { TimePicker } from './TimePicker';
 import { appLinks } from './appLinks';
 import { appearance } from './appearance';
 import { camera } from './camera';
+import { documentPicker } from './documentPicker';
+import { fileSharer } from './fileSharer';
 import { fileStore } from './fileStore';
 import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
@@ -26,6 +28,8 @@ export const adapters = {
   clock,
   createUuid: randomUUID,
   createWebSocket,
+  documentPicker,
+  fileSharer,
   fileStore,
   getLocales,
   haptics: { signalSelection() {}, signalSuccess() {} },

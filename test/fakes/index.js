@@ -30,6 +30,11 @@ export function createFakeAdapters({ now } = {}) {
     clock: createFakeClock(now),
     createUuid: () => randomUUID(),
     createWebSocket,
+    documentPicker: {
+      pickDocument: jest.fn(async () => ({ name: 'menu.csv', uri: 'file:///menu.csv', size: 16 })),
+      readBytes: jest.fn(async (uri) => Buffer.from(uri)),
+    },
+    fileSharer: { shareBytes: jest.fn(async () => {}) },
     fileStore: createFakeFileStore(),
     getLocales: jest.fn(() => [{ languageCode: 'en' }]),
     haptics: { signalSelection: jest.fn(), signalSuccess: jest.fn() },
