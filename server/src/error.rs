@@ -50,7 +50,7 @@ pub enum ApiError {
     PayloadTooLarge { max_bytes: usize },
     #[error("the unpacked file exceeds {max_bytes} bytes")]
     UnpackedFileTooLarge { max_bytes: usize },
-    #[error("the file is neither XLSX nor CSV: {0}")]
+    #[error("cannot read the file as XLSX or CSV: {0}")]
     UnreadableFile(String),
     #[error("no row of the file titles both a name column and a price column")]
     HeaderNotFound,

@@ -24,6 +24,8 @@ mod notifications;
 mod openapi;
 mod pagination;
 pub mod photos;
+#[cfg(test)]
+mod property_tests;
 mod questionnaires;
 mod rate_limits;
 mod reference;

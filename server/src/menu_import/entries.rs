@@ -30,15 +30,12 @@ pub fn read_entries(sheets: &[Sheet]) -> ApiResult<Vec<Entry>> {
     if menu_sheets.is_empty() {
         return Err(ApiError::HeaderNotFound);
     }
+    let has_several_sheets = menu_sheets.len() > 1;
     let mut entries = Vec::new();
-    for (sheet, (header_index, header)) in &menu_sheets {
-        let header_row = &sheet.rows[*header_index];
-        let rows: Vec<&Row> = sheet.rows[header_index + 1..]
-            .iter()
-            .filter(|row| row.cells != header_row.cells && !is_total_row(row))
-            .collect();
-        let sheet_name = (menu_sheets.len() > 1).then_some(sheet.name.as_str());
-        entries.extend(read_rows(&rows, header, sheet_name));
+    for (sheet, (header, mut rows)) in menu_sheets {
+        rows.retain(|row| !is_total_row(row, &header));
+        let sheet_name = has_several_sheets.then_some(sheet.name.as_str());
+        entries.extend(read_rows(&rows, &header, sheet_name));
     }
     Ok(entries)
 }
@@ -51,9 +48,10 @@ enum RowKind<'a> {
 }
 
 fn read_rows(rows: &[&Row], header: &Header, sheet_name: Option<&str>) -> Vec<Entry> {
+    let title_column_index = find_title_column_index(rows, header);
     let mut rows = rows
         .iter()
-        .filter_map(|row| Some((*row, classify_row(row, header)?)))
+        .filter_map(|row| Some((*row, classify_row(row, header, title_column_index)?)))
         .peekable();
     // A file that keeps its section titles in the name column starts with one.
     let has_titles_in_name_column = !header.has_column(Field::Section)
@@ -77,7 +75,7 @@ fn read_rows(rows: &[&Row], header: &Header, sheet_name: Option<&str>) -> Vec<En
                         row: row.number,
                     },
                     section_title: section_title.map(truncate_title),
-                    name: name.to_owned(),
+                    name: collapse_whitespace(name),
                     values: parse_values(row, header, section_title),
                 });
             }
@@ -86,37 +84,66 @@ fn read_rows(rows: &[&Row], header: &Header, sheet_name: Option<&str>) -> Vec<En
     entries
 }
 
+/// Replaces line breaks, no-break spaces and runs of spaces with one space.
+pub fn collapse_whitespace(text: &str) -> String {
+    Vec::from_iter(text.split_whitespace()).join(" ")
+}
+
 /// Every row holds a copy of its section's title. `parse_values` reports a title that is too long.
 fn truncate_title(title: &str) -> String {
-    title.chars().take(SECTION_TITLE_MAX_LENGTH).collect()
+    collapse_whitespace(title)
+        .chars()
+        .take(SECTION_TITLE_MAX_LENGTH)
+        .collect()
+}
+
+/// Returns the extra column that holds section titles on rows of their own, as a title merged
+/// across the table does. Later text to the right of the names is a note instead.
+fn find_title_column_index(rows: &[&Row], header: &Header) -> Option<usize> {
+    let name_index = header.get_columns(Field::Name).next()?.index;
+    rows.iter().enumerate().find_map(|(row_index, row)| {
+        let is_item = ITEM_FIELDS
+            .iter()
+            .any(|field| header.get_text(row, *field).is_some());
+        let column_index = row
+            .cells
+            .iter()
+            .find(|cell| has_letter(&cell.text))?
+            .column_index;
+        (!is_item && (row_index == 0 || column_index < name_index)).then_some(column_index)
+    })
 }
 
 /// Returns `None` for a row that holds only a running number or extra columns.
-fn classify_row<'a>(row: &'a Row, header: &'a Header) -> Option<RowKind<'a>> {
+fn classify_row<'a>(
+    row: &'a Row,
+    header: &'a Header,
+    title_column_index: Option<usize>,
+) -> Option<RowKind<'a>> {
     match ITEM_FIELDS.map(|field| header.get_text(row, field)) {
         [None, None, None, None] if header.has_column(Field::Section) => {
             header.get_text(row, Field::Section).map(RowKind::Section)
         }
         [None, None, None, None] => {
-            // A title that is merged across the table is stored in its first column.
-            let name_index = header.get_columns(Field::Name).next()?.index;
-            let mut cells = row.cells.iter();
-            let cell =
-                cells.find(|cell| cell.column_index < name_index && has_letter(&cell.text))?;
-            Some(RowKind::Section(&cell.text))
+            let cell = row.get_cell(title_column_index?)?;
+            has_letter(&cell.text).then_some(RowKind::Section(&cell.text))
         }
         [Some(name), None, None, None] => Some(RowKind::NameOnly(name)),
         _ => Some(RowKind::Item),
     }
 }
 
-/// Whether the row's only label is "Total".
-fn is_total_row(row: &Row) -> bool {
+/// Whether the row's only label is "Total". A row with both a section and a name is an item.
+fn is_total_row(row: &Row, header: &Header) -> bool {
+    if header.get_text(row, Field::Section).is_some() && header.get_text(row, Field::Name).is_some()
+    {
+        return false;
+    }
     let mut labels = row.cells.iter().filter(|cell| has_letter(&cell.text));
     let (Some(label), None) = (labels.next(), labels.next()) else {
         return false;
     };
-    let words = normalize_words(&truncate_title(&label.text));
+    let words = normalize_words(&label.text);
     matches!(&words[..], [word] if TOTAL_WORDS.contains(word))
 }
 

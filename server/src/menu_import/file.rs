@@ -15,6 +15,8 @@ const ZIP_SIGNATURE: &[u8] = b"PK\x03\x04";
 const CSV_DELIMITERS: [u8; 3] = *b"\t;,";
 /// Columns further right are ignored, like any extra column.
 const COLUMN_MAX_COUNT: usize = 100;
+/// Longer text is cut. It is still too long for every field, and costs less to parse.
+const CELL_MAX_LENGTH: usize = 1_000;
 const UNPACKED_SIZE_ERROR: ApiError = ApiError::UnpackedFileTooLarge {
     max_bytes: MENU_FILE_MAX_UNPACKED_BYTES,
 };
@@ -28,6 +30,14 @@ pub struct Row {
     /// Counts from 1, empty rows included.
     pub number: usize,
     pub cells: Vec<Cell>,
+}
+
+impl Row {
+    pub fn get_cell(&self, column_index: usize) -> Option<&Cell> {
+        self.cells
+            .iter()
+            .find(|cell| cell.column_index == column_index)
+    }
 }
 
 #[derive(PartialEq)]
@@ -63,7 +73,7 @@ impl RowCollector {
         if self.text_byte_count > MENU_FILE_MAX_UNPACKED_BYTES {
             return Err(UNPACKED_SIZE_ERROR);
         }
-        let text = cell.text.trim().to_owned();
+        let text: String = cell.text.trim().chars().take(CELL_MAX_LENGTH).collect();
         if text.is_empty() || cell.column_index >= COLUMN_MAX_COUNT {
             return Ok(());
         }
@@ -161,20 +171,20 @@ fn read_csv(bytes: &[u8]) -> ApiResult<Sheet> {
     if text.contains('\0') {
         return Err(convert_read_error("the content is binary"));
     }
-    let text = text.replace("\r\n", "\n").replace('\r', "\n") + "\n";
+    let text = text.replace("\r\n", "\n").replace('\r', "\n") + "\n\n";
 
     let mut error = ApiError::HeaderNotFound;
     for delimiter in CSV_DELIMITERS {
         match parse_csv(&text, delimiter) {
             Ok(sheet) if find_header(&sheet.rows).is_some() => return Ok(sheet),
             Ok(_) => {}
-            Err(limit_error) => error = limit_error,
+            Err(parse_error) => error = parse_error,
         }
     }
     Err(error)
 }
 
-/// Every line of `text` ends in `\n`.
+/// Every line of `text` ends in `\n`, and the last line is empty.
 fn parse_csv(text: &str, delimiter: u8) -> ApiResult<Sheet> {
     let mut reader = csv::ReaderBuilder::new()
         .delimiter(delimiter)
@@ -191,6 +201,13 @@ fn parse_csv(text: &str, delimiter: u8) -> ApiResult<Sheet> {
         // The reader skips empty lines, which a spreadsheet program numbers.
         quoted_newline_count += record.as_slice().matches('\n').count();
         let row_number = reader.position().line() as usize - 1 - quoted_newline_count;
+        // Only a field whose quote is never closed, which swallows every later row, reaches the end.
+        if reader.position().byte() == text.len() as u64 {
+            let row_number = row_number + 1;
+            return Err(convert_read_error(format!(
+                "row {row_number} has an unclosed quote"
+            )));
+        }
         for (column_index, text) in record.iter().enumerate() {
             let cell = Cell {
                 column_index,

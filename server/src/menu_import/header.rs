@@ -84,11 +84,8 @@ impl Header {
         row: &'a Row,
         field: Field,
     ) -> impl Iterator<Item = (&'a Cell, &'a Column)> {
-        self.get_columns(field).filter_map(|column| {
-            let mut cells = row.cells.iter();
-            let cell = cells.find(|cell| cell.column_index == column.index)?;
-            Some((cell, column))
-        })
+        self.get_columns(field)
+            .filter_map(|column| Some((row.get_cell(column.index)?, column)))
     }
 
     pub fn get_text<'a>(&'a self, row: &'a Row, field: Field) -> Option<&'a str> {
@@ -97,13 +94,37 @@ impl Header {
     }
 }
 
-/// Returns the first row that titles a name column and a price column, with its index in `rows`.
-pub fn find_header(rows: &[Row]) -> Option<(usize, Header)> {
-    let headers = rows.iter().map(parse_header);
-    headers
+/// Finds the first row that titles both a name column and a price column.
+/// Returns the header and the rows under it, without repeats of the header.
+pub fn find_header(rows: &[Row]) -> Option<(Header, Vec<&Row>)> {
+    let (index, mut header) = rows
+        .iter()
         .take(HEADER_MAX_INDEX + 1)
+        .map(parse_header)
         .enumerate()
-        .find(|(_, header)| header.has_column(Field::Name) && header.has_column(Field::Price))
+        .find(|(_, header)| header.has_column(Field::Name) && header.has_column(Field::Price))?;
+    let mut body_rows = rows[index + 1..].iter().peekable();
+    if let Some(unit_row) = body_rows.next_if(|row| row.cells.iter().all(is_unit_cell)) {
+        for column in &mut header.columns {
+            if let Some(cell) = unit_row.get_cell(column.index) {
+                column.unit = find_unit(&normalize_words(&cell.text)).or(column.unit);
+            }
+        }
+    }
+    let body_rows = body_rows.filter(|row| row.cells != rows[index].cells);
+    Some((header, body_rows.collect()))
+}
+
+fn is_unit_cell(cell: &Cell) -> bool {
+    has_title_length(cell) && normalize_words(&cell.text).iter().all(is_unit_word)
+}
+
+fn is_unit_word(word: &String) -> bool {
+    CURRENCY_WORDS.contains(word) || find_unit(std::slice::from_ref(word)).is_some()
+}
+
+fn has_title_length(cell: &Cell) -> bool {
+    cell.text.chars().count() <= TITLE_MAX_LENGTH
 }
 
 fn parse_header(row: &Row) -> Header {
@@ -122,7 +143,7 @@ fn parse_header(row: &Row) -> Header {
 }
 
 fn parse_title(cell: &Cell) -> Option<Column> {
-    if cell.text.chars().count() > TITLE_MAX_LENGTH {
+    if !has_title_length(cell) {
         return None;
     }
     let words = normalize_words(&cell.text);
@@ -135,9 +156,7 @@ fn parse_title(cell: &Cell) -> Option<Column> {
         None => return None,
     };
     let is_qualifier = |word: &&String| {
-        !FIELD_WORDS.iter().any(|(_, list)| list.contains(word))
-            && !CURRENCY_WORDS.contains(word)
-            && find_unit(std::slice::from_ref(word)).is_none()
+        !FIELD_WORDS.iter().any(|(_, list)| list.contains(word)) && !is_unit_word(word)
     };
     Some(Column {
         index: cell.column_index,

@@ -2,9 +2,10 @@
 
 use std::collections::{HashMap, HashSet};
 
+use unicode_normalization::UnicodeNormalization;
 use uuid::Uuid;
 
-use super::entries::Entry;
+use super::entries::{Entry, collapse_whitespace};
 use super::row_error::{CellError, ErrorCode, Field};
 use super::values::ItemValues;
 use crate::menus::{MenuItem, MenuSection};
@@ -12,11 +13,12 @@ use crate::menus::{MenuItem, MenuSection};
 /// The folded section title, or `None` for the whole menu, and the folded item name.
 type ItemKey = (Option<String>, String);
 
-/// Removes differences of case, spacing and apostrophe shape.
+/// Removes differences of case, spacing, apostrophe shape and Unicode form.
 pub fn fold_text(text: &str) -> String {
-    let words: Vec<&str> = text.split_whitespace().collect();
-    let text = words.join(" ").replace('Í', "ı").to_lowercase();
-    text.replace(['ʻ', 'ʼ', '‘', '’', '`', '´'], "'")
+    let text = text.replace(['ʻ', 'ʼ', '‘', '’', '`', '´'], "'");
+    let text: String = collapse_whitespace(&text).nfkc().collect();
+    // Í is the capital of the Karakalpak ı.
+    text.to_lowercase().replace('í', "ı")
 }
 
 fn create_item_key(section_title: Option<&str>, name: &str) -> ItemKey {

@@ -57,3 +57,66 @@ fn convert_amount(amount: f64) -> Result<i32, ErrorCode> {
         Err(ErrorCode::Invalid)
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+    use serde_json::{Value, json};
+
+    use super::*;
+    use crate::property_tests::build_seeded_config;
+
+    fn read_cases(kind: &str) -> Vec<Value> {
+        let cases: Value =
+            serde_json::from_str(include_str!("../../rules/price-cases.json")).unwrap();
+        cases[kind].as_array().unwrap().clone()
+    }
+
+    #[test]
+    fn valid_cases_give_their_price() {
+        for case in read_cases("valid") {
+            let result = parse_price(case["text"].as_str().unwrap());
+            assert_eq!(json!(result), json!({ "Ok": case["priceUzs"] }), "{case}");
+        }
+    }
+
+    #[test]
+    fn invalid_cases_give_their_error() {
+        for case in read_cases("invalid") {
+            let result = parse_price(case["text"].as_str().unwrap());
+            assert_eq!(json!(result), json!({ "Err": case["code"] }), "{case}");
+        }
+    }
+
+    #[test]
+    fn price_per_piece_is_the_price() {
+        assert_eq!(parse_price("12 000 сум / шт."), Ok(12_000));
+    }
+
+    proptest! {
+        #![proptest_config(build_seeded_config())]
+
+        #[test]
+        fn formatting_does_not_change_a_price(
+            price_uzs in 1_000..1_000_000,
+            separator in "[ \u{a0}\u{202f}.,']?",
+            suffix in "([.,]00)? ?(soʻm|сум|UZS)?",
+        ) {
+            let text = format!("{}{separator}{:03}{suffix}", price_uzs / 1000, price_uzs % 1000);
+            prop_assert_eq!(parse_price(&text), Ok(price_uzs));
+        }
+
+        #[test]
+        fn two_prices_are_never_read_as_one(
+            text in "[1-9][0-9]{0,2}[ .,]?[05]00( ?[-/;,] ?| |\n)[1-9][0-9]{0,2}[ .,]?[05]00",
+        ) {
+            prop_assert!(parse_price(&text).is_err());
+        }
+
+        #[test]
+        fn accepted_price_is_within_the_limit(text in "[0-9 .,'-]{0,14}") {
+            let price_uzs = parse_price(&text).unwrap_or(0);
+            prop_assert!((0..=PRICE_MAX_UZS as i32).contains(&price_uzs));
+        }
+    }
+}

@@ -93,3 +93,74 @@ pub fn convert_weight(amount: f64, unit: Option<Unit>) -> Result<Weight, ErrorCo
         Err(ErrorCode::Invalid)
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_tests::build_seeded_config;
+
+    fn build_weight(amount: impl Into<f64>, unit: WeightUnit) -> Weight {
+        Weight {
+            amount: Some(amount.into()),
+            unit: Some(unit),
+        }
+    }
+
+    #[test]
+    fn typed_weights_convert_to_base_units() {
+        let cases = [
+            ("350 г", 350, WeightUnit::G),
+            ("350ГР.", 350, WeightUnit::G),
+            ("1,250 g", 1250, WeightUnit::G),
+            ("1,250 kg", 1250, WeightUnit::G),
+            ("0,5 л", 500, WeightUnit::Ml),
+            ("0.330L", 330, WeightUnit::Ml),
+            ("1 000 мл", 1000, WeightUnit::Ml),
+            ("1 dona", 1, WeightUnit::Pcs),
+            ("5 дана", 5, WeightUnit::Pcs),
+        ];
+        for (text, amount, unit) in cases {
+            assert_eq!(
+                parse_weight(text, None),
+                Ok(build_weight(amount, unit)),
+                "{text}"
+            );
+        }
+    }
+
+    #[test]
+    fn ambiguous_weights_are_invalid() {
+        for text in ["250/50 г", "300-350 g", "12 oz", "katta", "-5 g", ".5 l"] {
+            assert_eq!(parse_weight(text, None), Err(ErrorCode::Invalid), "{text}");
+        }
+    }
+
+    #[test]
+    fn dash_and_zero_are_no_weight() {
+        for text in ["-", "—", "0"] {
+            assert_eq!(parse_weight(text, None), Ok(Weight::default()), "{text}");
+        }
+    }
+
+    proptest! {
+        #![proptest_config(build_seeded_config())]
+
+        #[test]
+        fn kilograms_convert_to_exact_grams(
+            grams in 1..100_000,
+            separator in "[.,]",
+            suffix in " ?(kg|кг|KG)",
+        ) {
+            let text = format!("{}{separator}{:03}{suffix}", grams / 1000, grams % 1000);
+            prop_assert_eq!(parse_weight(&text, None), Ok(build_weight(grams, WeightUnit::G)));
+        }
+
+        #[test]
+        fn accepted_weight_is_within_the_limit(text in "[0-9 .,-]{0,8}(g|kg|л|dona)?") {
+            let amount = parse_weight(&text, None).unwrap_or_default().amount;
+            prop_assert!(amount.is_none_or(|amount| amount > 0.0 && amount <= WEIGHT_MAX as f64));
+        }
+    }
+}

@@ -186,3 +186,85 @@ fn get_completions(word: &str) -> impl Iterator<Item = String> {
         .filter(move |(typed, _)| word.ends_with(typed))
         .map(move |(_, untyped)| format!("{word}{untyped}"))
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_tests::build_seeded_config;
+
+    const WORD_PATTERN: &str = "[a-zа-щ][a-zа-яёўқғҳáǵıńóúöğşçʻ']{0,9}";
+
+    #[derive(Deserialize)]
+    #[serde(rename_all = "camelCase")]
+    struct Cases {
+        equivalent_spellings: Vec<Vec<String>>,
+        matches: Vec<Case>,
+        mismatches: Vec<Case>,
+    }
+
+    #[derive(Deserialize)]
+    struct Case {
+        query: String,
+        text: String,
+    }
+
+    fn read_cases() -> Cases {
+        serde_json::from_str(include_str!("../../rules/search-cases.json")).unwrap()
+    }
+
+    fn is_match(query: &str, text: &str) -> bool {
+        let terms = parse_terms(query);
+        let search_key = create_search_key(text);
+        !terms.is_empty() && terms.iter().all(|term| term.matches_key(&search_key))
+    }
+
+    #[test]
+    fn equivalent_spellings_find_each_other() {
+        for group in read_cases().equivalent_spellings {
+            for query in &group {
+                for text in &group {
+                    assert!(is_match(query, text), "{query} must find {text}");
+                }
+            }
+        }
+    }
+
+    #[test]
+    fn shared_matches_are_found() {
+        for Case { query, text } in read_cases().matches {
+            assert!(is_match(&query, &text), "{query} must find {text}");
+        }
+    }
+
+    #[test]
+    fn shared_mismatches_are_not_found() {
+        for Case { query, text } in read_cases().mismatches {
+            assert!(!is_match(&query, &text), "{query} must not find {text}");
+        }
+    }
+
+    proptest! {
+        #![proptest_config(build_seeded_config())]
+
+        #[test]
+        fn every_prefix_of_a_word_finds_the_word(word in WORD_PATTERN, length in 1..=10_usize) {
+            let prefix: String = word.chars().take(length).collect();
+            prop_assert!(is_match(&prefix, &word));
+        }
+
+        #[test]
+        fn words_match_in_any_order(first in WORD_PATTERN, second in WORD_PATTERN) {
+            let (query, text) = (format!("{second} {first}"), format!("{first}, {second}"));
+            prop_assert!(is_match(&query, &text));
+        }
+
+        #[test]
+        fn prefixes_hold_only_letters_and_digits(query in any::<String>()) {
+            for prefix in parse_terms(&query).iter().flat_map(|term| &term.prefixes) {
+                prop_assert!(!prefix.is_empty() && prefix.chars().all(char::is_alphanumeric));
+            }
+        }
+    }
+}

@@ -44,7 +44,7 @@ struct LanguageLink {
 }
 
 #[derive(Template)]
-#[template(path = "web_menu/not_found.html")]
+#[template(path = "web_menu/not_found.html", whitespace = "minimize")]
 pub struct NotFoundPage {
     strings: &'static Strings,
     language_links: Vec<LanguageLink>,
@@ -60,7 +60,7 @@ impl NotFoundPage {
 }
 
 #[derive(Template)]
-#[template(path = "web_menu/menu.html")]
+#[template(path = "web_menu/menu.html", whitespace = "minimize")]
 pub struct MenuPage {
     strings: &'static Strings,
     language_links: Vec<LanguageLink>,

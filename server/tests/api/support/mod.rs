@@ -8,6 +8,8 @@ mod mail;
 mod photos;
 mod query_log;
 mod restaurants;
+mod search;
+mod spreadsheets;
 mod test_app;
 
 pub use accounts::{NEW_PASSWORD, find_code};
@@ -15,4 +17,5 @@ pub use assertions::ProblemAssertions;
 pub use json::{collect_field, collect_page_field, get_id, merge_json, read_json, read_pages};
 pub use photos::encode_image;
 pub use restaurants::{TestRestaurant, build_item, build_profile, build_question};
+pub use spreadsheets::{build_xlsx, pick_fields, pick_item_fields, read_xlsx_rows};
 pub use test_app::{PASSWORD, TestApp, build_variables};
