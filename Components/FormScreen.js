@@ -6,13 +6,17 @@ import { BottomBar } from './BottomBar';
 import { Screen } from './Screen';
 import { ScreenScrollView } from './ScreenScrollView';
 
-/** A scrolling form whose buttons and failure message stay above the keyboard. */
+/**
+ * A scrolling form whose buttons and failure message stay above the keyboard. `errorSummary` names
+ * invalid fields that may be scrolled out of view.
+ */
 export function FormScreen({
   control,
   header,
   primaryButton,
   secondaryButton,
   scrollRef,
+  errorSummary,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -29,7 +33,7 @@ export function FormScreen({
         <BottomBar
           primaryButton={primaryButton}
           secondaryButton={secondaryButton}
-          errorMessage={errors.root?.message}
+          errorMessage={errors.root?.message ?? errorSummary}
           onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
         />
       </KeyboardStickyView>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../Components/IconTile';
+import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
 
@@ -8,10 +9,12 @@ export function AccountIntro({ icon, title, message }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.intro}>
-      <IconTile icon={icon} size={56} />
-      <Text role="heading" variant="title" style={styles.title}>
-        {title}
-      </Text>
+      <Row gap="md">
+        <IconTile icon={icon} />
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      </Row>
       <Text color="textSecondary">{message}</Text>
     </View>
   );
@@ -19,6 +22,6 @@ export function AccountIntro({ icon, title, message }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    intro: { gap: spacing.xs, marginVertical: spacing.sm },
-    title: { marginTop: spacing.sm },
+    intro: { gap: spacing.sm, marginVertical: spacing.xs },
+    title: { flex: 1 },
   });

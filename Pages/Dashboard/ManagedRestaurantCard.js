@@ -34,15 +34,17 @@ export function ManagedRestaurantCard({ restaurant, isSubmitting, onSubmit, onDe
           style={styles.cover}
         />
         <View style={styles.summary}>
-          <Text role="heading" variant="rowTitle" numberOfLines={2}>
-            {name}
-          </Text>
+          <Row>
+            <Text role="heading" variant="rowTitle" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <MoreActionsButton restaurant={restaurant} onDelete={onDelete} />
+          </Row>
           <Row wrap>
             <RestaurantStatusBadge status={status} />
             {ratingCount > 0 && <RatingLabel ratingAvg={ratingAvg} ratingCount={ratingCount} />}
           </Row>
         </View>
-        <MoreActionsButton restaurant={restaurant} onDelete={onDelete} />
       </Row>
       <StatusNotice restaurant={restaurant} />
       <SetupProgress restaurant={restaurant} />
@@ -113,5 +115,6 @@ const createStyles = ({ radii, spacing }) =>
     card: { marginBottom: spacing.md, padding: spacing.md },
     cover: { width: 64, height: 64, borderRadius: radii.md },
     summary: { flex: 1, gap: spacing.xs },
-    moreButton: { alignSelf: 'flex-start', marginHorizontal: -spacing.sm },
+    name: { flex: 1 },
+    moreButton: { margin: -spacing.md },
   });

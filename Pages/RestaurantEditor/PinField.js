@@ -44,11 +44,13 @@ export function PinField({ control }) {
         </Text>
         <FieldError message={fieldState.error?.message} />
       </View>
-      <PinMap
-        position={position}
-        fallbackCenter={city}
-        onPositionChange={placePin}
-        style={[styles.map, fieldState.error && styles.invalid]}
+      <Button
+        variant="tonal"
+        isCompact
+        icon="crosshairs-gps"
+        label={t('restaurantEditor.pin.useCurrent')}
+        isLoading={lookup.isPending}
+        onPress={lookup.mutate}
       />
       {(lookupStatus === 'denied' || lookupStatus === 'unavailable') && (
         <Notice
@@ -65,13 +67,11 @@ export function PinField({ control }) {
           onPress={linkOpener.openSystemSettings}
         />
       )}
-      <Button
-        variant="tonal"
-        isCompact
-        icon="crosshairs-gps"
-        label={t('restaurantEditor.pin.useCurrent')}
-        isLoading={lookup.isPending}
-        onPress={lookup.mutate}
+      <PinMap
+        position={position}
+        fallbackCenter={city}
+        onPositionChange={placePin}
+        style={[styles.map, fieldState.error && styles.invalid]}
       />
     </View>
   );

@@ -11,6 +11,27 @@ import { PhotosStep } from './PhotosStep';
 import { StepIndicator } from './StepIndicator';
 import { useRestaurantEditor } from './useRestaurantEditor';
 
+const LABEL_KEY_BY_FIELD = {
+  name: 'restaurantEditor.name',
+  categoryId: 'restaurantEditor.category',
+  description: 'restaurantEditor.description',
+  phone: 'restaurantEditor.phone',
+  serviceChargePercent: 'restaurantEditor.serviceCharge',
+  cityId: 'restaurantEditor.city',
+  district: 'restaurantEditor.district',
+  address: 'restaurantEditor.address',
+  lat: 'restaurantEditor.pin.label',
+  hours: 'restaurantEditor.steps.hours',
+};
+
+function summarizeErrors(t, errors) {
+  const labels = Object.entries(LABEL_KEY_BY_FIELD)
+    .filter(([field]) => errors[field])
+    .map(([, labelKey]) => t(labelKey))
+    .join(', ');
+  return labels && t('restaurantEditor.invalidFields', { labels });
+}
+
 /** `restaurant` is undefined for a new one. */
 export function RestaurantForm({ restaurant, initialStep }) {
   const { t } = useTranslation();
@@ -37,6 +58,7 @@ export function RestaurantForm({ restaurant, initialStep }) {
     <FormScreen
       control={form.control}
       scrollRef={scrollRef}
+      errorSummary={summarizeErrors(t, form.formState.errors)}
       header={<TopBar title={restaurant?.name ?? t('dashboard.newRestaurant')} />}
       primaryButton={renderButton(editor.primaryAction, 'primary')}
       secondaryButton={editor.secondaryAction && renderButton(editor.secondaryAction, 'tonal')}

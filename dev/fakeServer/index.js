@@ -1,6 +1,7 @@
 // The API's routes, served from memory with no business rules. The Jest tests run against it.
 import { once } from 'node:events';
 import express from 'express';
+import { addAccountRoutes } from './accountRoutes';
 import { createDatabase } from './database';
 import { createEventServer } from './events';
 import { createFaults } from './faults';
@@ -8,7 +9,6 @@ import { addManagerRestaurantRoutes } from './managerRestaurantRoutes';
 import { addPublicRoutes } from './publicRoutes';
 import { requireSession, sendProblem } from './responses';
 import { addReviewRoutes } from './reviewRoutes';
-import { addAccountRoutes } from './accountRoutes';
 
 /** Each receives `(router, database)`. */
 const ROUTE_MODULES = [
