@@ -1,6 +1,7 @@
+import { TILE_SCALE } from '../constants/map';
+
 // The default projection is elliptical, which puts the imagery about 21 km off in Tashkent.
-const TILES_URL =
-  'https://tiles.api-maps.yandex.ru/v1/tiles/?l=map&projection=web_mercator&scale=2&x={x}&y={y}&z={z}';
+const TILES_URL = `https://tiles.api-maps.yandex.ru/v1/tiles/?l=map&projection=web_mercator&scale=${TILE_SCALE}&x={x}&y={y}&z={z}`;
 
 /**
  * Describes the Yandex Tiles API. Returns `null` for a build without a key.

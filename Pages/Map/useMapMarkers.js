@@ -6,6 +6,12 @@ import { formatRating } from '../../utils/format';
 import { createClusterFinder, findExpansionCamera } from '../../utils/mapClusters';
 
 const NO_SELECTION = { markerId: null, restaurantIds: [] };
+/** The share of the map's height that the mini-card and the buttons above it can cover. */
+const MINI_CARD_HEIGHT_RATIO = 0.4;
+
+function isUnderMiniCard({ lat }, { south, north }) {
+  return lat < south + MINI_CARD_HEIGHT_RATIO * (north - south);
+}
 
 function describeCluster(t, categories, { count, listRestaurants }) {
   if (count > 1) {
@@ -63,9 +69,11 @@ export function useMapMarkers(viewport, moveCamera) {
     if (expansionCamera) {
       setSelection(NO_SELECTION);
       moveCamera(expansionCamera);
-    } else {
-      setSelection({ markerId, restaurantIds: members.map(({ id }) => id) });
+      return;
     }
+    setSelection({ markerId, restaurantIds: members.map(({ id }) => id) });
+    if (isUnderMiniCard(cluster.position, viewport.bounds))
+      moveCamera({ center: cluster.position, zoom: viewport.zoom });
   }
 
   return {

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapKitView, { UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '../../constants/animations';
-import { TILE_SIZE } from '../../constants/map';
+import { MAX_ZOOM, TILE_SCALE, TILE_SIZE } from '../../constants/map';
 import { useTheme } from '../../context/ThemeContext';
 import { containsPosition } from '../../utils/mapGeometry';
 import { tileCache } from '../tileCache';
@@ -105,6 +105,8 @@ export function NativeMap(props) {
       <UrlTile
         key={layer.id}
         urlTemplate={layer.urlTemplate}
+        tileSize={TILE_SIZE * TILE_SCALE}
+        maximumNativeZ={MAX_ZOOM}
         shouldReplaceMapContent
         tileCachePath={tileCache.getLayerUri(layer.id)}
         tileCacheMaxAge={TILE_REFRESH_AGE_SECONDS}

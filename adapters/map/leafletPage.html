@@ -116,7 +116,7 @@
         rice: 'package:@mdi/svg/svg/rice.svg',
         tea: 'package:@mdi/svg/svg/tea.svg',
       };
-      const TOUCH_TARGET_SIZE = 44;
+      const TOUCH_TARGET_SIZE = [44, 44];
 
       const isMotionAllowed = !matchMedia('(prefers-reduced-motion: reduce)').matches;
       const map = L.map('map', {
@@ -152,7 +152,12 @@
         const isPressable = kind === 'restaurant' || kind === 'cluster';
         const html = document.createElement('div');
         const icon = L.divIcon({ html, className: 'marker', iconSize: TOUCH_TARGET_SIZE });
-        const layer = L.marker(position, { icon, interactive: isPressable, keyboard: isPressable });
+        const layer = L.marker(position, {
+          icon,
+          interactive: isPressable,
+          keyboard: isPressable,
+          autoPanOnFocus: false,
+        });
         layer.on('click', () => sendEvent('markerPress', id)).addTo(map);
         layer.getElement().setAttribute('role', isPressable ? 'button' : 'img');
         markerLayers.set(id, layer);

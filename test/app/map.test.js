@@ -198,6 +198,16 @@ describe('pins', () => {
     await waitFor(() => expect(screen.getAllByTestId('mini-card')).toHaveLength(2));
   });
 
+  test('a pin that the mini-card would cover moves to the centre', async () => {
+    const { database, openMap } = await createMapApp();
+    database.addRestaurant({ ...NEARBY_RESTAURANT, lat: 41.31 });
+    await openMap();
+
+    await pressMarker('Chorsu Somsa');
+
+    await expectCenter({ lat: 41.31, lng: NEARBY_RESTAURANT.lng });
+  });
+
   test('an empty area leads to the nearest restaurant', async () => {
     const { database, openMap } = await createMapApp();
     database.addRestaurant({ lat: 41.378, lng: 60.36 });
