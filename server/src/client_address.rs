@@ -16,6 +16,15 @@ const IPV6_PREFIX_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
 #[derive(Clone, Copy, PartialEq, Eq, Hash)]
 pub struct ClientAddress(IpAddr);
 
+impl From<IpAddr> for ClientAddress {
+    fn from(address: IpAddr) -> Self {
+        Self(match address {
+            IpAddr::V4(_) => address,
+            IpAddr::V6(address) => IpAddr::V6(address & IPV6_PREFIX_MASK),
+        })
+    }
+}
+
 impl FromRequestParts<SharedState> for ClientAddress {
     type Rejection = ApiError;
 
@@ -24,10 +33,7 @@ impl FromRequestParts<SharedState> for ClientAddress {
             .await
             .context("the request has no peer address")?;
         let address = resolve_client(peer.ip(), &parts.headers, &state.config.trusted_proxies);
-        Ok(Self(match address {
-            IpAddr::V4(_) => address,
-            IpAddr::V6(address) => IpAddr::V6(address & IPV6_PREFIX_MASK),
-        }))
+        Ok(address.into())
     }
 }
 

@@ -7,7 +7,7 @@ use axum::http::{StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use axum_extra::TypedHeader;
 use axum_extra::headers::RetryAfter;
-use sea_orm::DbErr;
+use sea_orm::{ConnAcquireErr, DbErr};
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -118,7 +118,10 @@ impl ApiError {
 
 impl From<DbErr> for ApiError {
     fn from(error: DbErr) -> Self {
-        Self::Internal(error.into())
+        match error {
+            DbErr::ConnectionAcquire(ConnAcquireErr::Timeout) => Self::ServerBusy,
+            _ => Self::Internal(error.into()),
+        }
     }
 }
 

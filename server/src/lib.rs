@@ -2,6 +2,7 @@
 
 mod app_links;
 pub mod auth;
+mod capacity;
 pub mod cleanup;
 mod client_address;
 pub mod clock;

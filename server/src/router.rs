@@ -2,7 +2,7 @@
 
 use axum::Router;
 use axum::http::header;
-use axum::middleware::{from_fn, from_fn_with_state};
+use axum::middleware::{from_fn, from_fn_with_state, map_request};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
 use tower_http::cors::{AllowOrigin, Any, CorsLayer};
@@ -12,7 +12,8 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::config::Config;
 use crate::error::ApiError;
 use crate::middleware::{
-    UploadBudget, convert_panic, limit_anonymous_writes, limit_upload_memory, log_request,
+    convert_panic, limit_anonymous_writes, limit_upload_memory, log_request,
+    normalize_accept_encoding,
 };
 use crate::openapi::complete_document;
 use crate::state::SharedState;
@@ -42,14 +43,17 @@ pub fn build_openapi() -> OpenApi {
 }
 
 pub fn build_router(state: SharedState) -> Router {
-    Router::from(build_api_routes())
+    apply_middleware(build_api_routes().into(), state)
+}
+
+/// A request passes through the layers from the last to the first.
+pub fn apply_middleware(routes: Router<SharedState>, state: SharedState) -> Router {
+    routes
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
         .layer(CompressionLayer::new())
-        .layer(from_fn_with_state(
-            UploadBudget::default(),
-            limit_upload_memory,
-        ))
+        .layer(map_request(normalize_accept_encoding))
+        .layer(from_fn_with_state(state.clone(), limit_upload_memory))
         .layer(from_fn_with_state(state.clone(), limit_anonymous_writes))
         .layer(CatchPanicLayer::custom(convert_panic))
         .layer(from_fn(log_request))

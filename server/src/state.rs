@@ -3,11 +3,13 @@
 use std::sync::Arc;
 
 use crate::auth::password::PasswordHasher;
+use crate::capacity::Capacity;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
 use crate::events::EventHub;
 use crate::mail::{MailQueue, MailTransport};
+use crate::middleware::UPLOAD_BUDGET;
 use crate::photos::PhotoStore;
 use crate::rate_limits::RateLimits;
 use crate::response_cache::ResponseCache;
@@ -27,6 +29,7 @@ pub struct AppState {
     pub response_cache: ResponseCache,
     pub rate_limits: RateLimits,
     pub spreadsheet_workers: WorkerPool,
+    pub upload_budget: Capacity,
 }
 
 impl AppState {
@@ -43,6 +46,7 @@ impl AppState {
             mail_queue: MailQueue::new(mail_transport),
             password_hasher: PasswordHasher::new(config.bcrypt_cost),
             rate_limits: RateLimits::new(&config, &clock),
+            upload_budget: Capacity::new(UPLOAD_BUDGET),
             clock,
             photo_store: PhotoStore::open(&config.data_directory)?,
             response_cache: ResponseCache::default(),

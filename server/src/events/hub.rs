@@ -1,15 +1,15 @@
 //! The broadcast channel, and the caps on its subscribers.
 
 use std::sync::Arc;
+use std::time::Duration;
 
-use moka::future::Cache;
-use moka::policy::EvictionPolicy;
-use tokio::sync::{OwnedSemaphorePermit, Semaphore, broadcast};
+use tokio::sync::broadcast;
 use uuid::Uuid;
 
+use crate::capacity::{Capacity, CapacityLimits, Reservation};
 use crate::client_address::ClientAddress;
 use crate::config::Config;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 
 const CHANNEL_CAPACITY: usize = 1_024;
 /// High, because a dining room or a mobile operator's customers share one address.
@@ -34,20 +34,18 @@ pub enum Event {
 #[derive(Clone)]
 pub struct EventHub {
     sender: broadcast::Sender<Event>,
-    connection_permits: Arc<Semaphore>,
-    permits_by_address: Cache<ClientAddress, Arc<Semaphore>>,
+    connections: Arc<Capacity>,
 }
 
 impl EventHub {
     pub fn new(config: &Config) -> Self {
-        let max_connections = config.max_event_connections.get();
         Self {
             sender: broadcast::Sender::new(CHANNEL_CAPACITY),
-            connection_permits: Arc::new(Semaphore::new(max_connections as usize)),
-            permits_by_address: Cache::builder()
-                .max_capacity(max_connections.into())
-                .eviction_policy(EvictionPolicy::lru())
-                .build(),
+            connections: Arc::new(Capacity::new(CapacityLimits {
+                total: config.max_event_connections.get() as usize,
+                per_address: MAX_CONNECTIONS_PER_ADDRESS,
+                wait_timeout: Duration::ZERO,
+            })),
         }
     }
 
@@ -61,22 +59,10 @@ impl EventHub {
         self.sender.subscribe()
     }
 
-    /// Returns the permits that a connection holds while it is open.
     pub(super) async fn reserve_connection(
         &self,
-        client_address: ClientAddress,
-    ) -> ApiResult<(OwnedSemaphorePermit, OwnedSemaphorePermit)> {
-        let new_permits = async { Arc::new(Semaphore::new(MAX_CONNECTIONS_PER_ADDRESS)) };
-        let address_permits = self
-            .permits_by_address
-            .get_with(client_address, new_permits)
-            .await;
-        let address_permit = address_permits.try_acquire_owned().ok();
-        let server_permit = Arc::clone(&self.connection_permits)
-            .try_acquire_owned()
-            .ok();
-        address_permit
-            .zip(server_permit)
-            .ok_or(ApiError::ServerBusy)
+        address: ClientAddress,
+    ) -> ApiResult<Reservation> {
+        self.connections.reserve_amount(address, 1).await
     }
 }

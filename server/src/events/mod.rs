@@ -39,13 +39,13 @@ async fn open_event_socket(
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let upgrade = upgrade.map_err(|rejection| ApiError::MalformedRequest(rejection.body_text()))?;
-    let permits = state.events.reserve_connection(client_address).await?;
+    let reservation = state.events.reserve_connection(client_address).await?;
     Ok(upgrade
         .read_buffer_size(MESSAGE_MAX_BYTES)
         .max_frame_size(MESSAGE_MAX_BYTES)
         .max_message_size(MESSAGE_MAX_BYTES)
         .on_upgrade(async move |socket| {
-            let _permits = permits;
+            let _reservation = reservation;
             Connection::new(state).serve_socket(socket).await;
         }))
 }

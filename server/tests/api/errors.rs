@@ -1,3 +1,9 @@
+use axum::Router;
+use axum::routing::get;
+use axum_test::TestServer;
+use piyola_server::error::ApiError;
+use piyola_server::router::apply_middleware;
+use sea_orm::{ConnAcquireErr, DbErr};
 use serde_json::json;
 
 use crate::support::{ProblemAssertions, TestApp};
@@ -67,4 +73,26 @@ async fn json_body_over_256_kb_is_refused() {
     let response = app.diner.post("/auth/login").json(&body).await;
 
     response.assert_problem(413, "payload_too_large");
+}
+
+#[tokio::test]
+async fn panic_is_a_problem_document_without_its_message() {
+    async fn raise_panic() {
+        panic!("secret detail");
+    }
+    let app = TestApp::new().await;
+    let routes = Router::new().route("/panic", get(raise_panic));
+    let client = TestServer::new(apply_middleware(routes, app.state.clone()));
+
+    let response = client.get("/panic").await;
+
+    response.assert_problem(500, "internal_error");
+    assert!(!response.text().contains("secret"));
+}
+
+#[test]
+fn timeout_waiting_for_a_database_connection_is_server_busy() {
+    let error = ApiError::from(DbErr::ConnectionAcquire(ConnAcquireErr::Timeout));
+
+    assert!(matches!(error, ApiError::ServerBusy));
 }

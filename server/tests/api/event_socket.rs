@@ -48,10 +48,12 @@ async fn subscription_replaces_the_previous_one() {
     let (old_id, new_id) = (Uuid::new_v4(), Uuid::new_v4());
     let curator = app.create_user(Role::Curator).await;
     let mut client = app
-        .subscribe_to_events(&[old_id], Some(&curator.token))
+        .subscribe_to_events(&[&old_id.to_string()], Some(&curator.token))
         .await;
 
-    client.replace_subscription(&[new_id], None).await;
+    client
+        .replace_subscription(&[&new_id.to_string()], None)
+        .await;
     app.state.events.publish_event(Event::CuratorQueueChanged);
     for restaurant_id in [old_id, new_id] {
         app.state
@@ -68,7 +70,7 @@ async fn invalid_token_is_unauthorized_and_public_events_continue() {
     let app = TestApp::new().await;
     let restaurant_id = Uuid::new_v4();
     let mut client = app
-        .subscribe_to_events(&[restaurant_id], Some("invalid"))
+        .subscribe_to_events(&[&restaurant_id.to_string()], Some("invalid"))
         .await;
 
     app.state

@@ -1,12 +1,15 @@
 //! Tests of the HTTP API. They share one binary, because each test binary links the whole server.
 
+mod account_deletion;
 mod app_links;
 mod catalog_changes;
 mod city_download;
+mod cleanup;
 mod curator_restaurants;
 mod errors;
 mod event_socket;
 mod feedback;
+mod guards;
 mod login;
 mod mail;
 mod mailed_codes;
@@ -14,6 +17,7 @@ mod menu_export;
 mod menu_import;
 mod menu_import_files;
 mod menus;
+mod notifications;
 mod ownership;
 mod password_reset;
 mod photo_attachments;
@@ -38,4 +42,5 @@ mod sessions;
 mod settings;
 mod support;
 mod table_codes;
+mod upload_budget;
 mod web_menu;

@@ -114,3 +114,22 @@ fn database_from_a_newer_release_is_refused() {
         assert_failure(&output, "the database was written by a newer release");
     }
 }
+
+#[test]
+fn serve_deletes_expired_data_at_start_up() {
+    let deployment = Deployment::new();
+    let request = json!({ "email": CURATOR_EMAIL, "language": "en" });
+    deployment
+        .start_server()
+        .create_client()
+        .post("/auth/reset", &request);
+    deployment.run_sql("UPDATE verification_codes SET expires_at = '2020-01-01T00:00:00+00:00'");
+
+    let server = deployment.start_server();
+
+    assert!(
+        server
+            .wait_for_log("deleted expired data")
+            .contains("code_count=1")
+    );
+}

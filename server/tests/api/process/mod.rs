@@ -7,3 +7,4 @@ mod harness;
 mod logs;
 mod shutdown;
 mod smtp_outage;
+mod stored_format;

@@ -23,8 +23,9 @@ impl TestApp {
         self.diner.post(route).json(&body).await
     }
 
-    /// Requests a code and reads it from the mail.
+    /// Discards earlier mail, requests a code and reads it from the new mail.
     pub async fn request_code(&self, route: &str, email: &str) -> String {
+        self.take_mail().await;
         self.post_code_request(route, email)
             .await
             .assert_status_success();

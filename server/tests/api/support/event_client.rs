@@ -31,7 +31,7 @@ impl TestApp {
 
     pub async fn subscribe_to_events(
         &self,
-        restaurant_ids: &[Uuid],
+        restaurant_ids: &[&str],
         token: Option<&str>,
     ) -> EventClient {
         let mut client = EventClient {
@@ -46,8 +46,9 @@ impl TestApp {
 }
 
 impl EventClient {
-    pub async fn replace_subscription(&mut self, restaurant_ids: &[Uuid], token: Option<&str>) {
-        let restaurant_ids = [restaurant_ids, &[self.marker_id]].concat();
+    pub async fn replace_subscription(&mut self, restaurant_ids: &[&str], token: Option<&str>) {
+        let marker_id = self.marker_id.to_string();
+        let restaurant_ids = [restaurant_ids, &[&marker_id]].concat();
         let message =
             json!({ "type": "subscribe", "restaurantIds": restaurant_ids, "token": token });
         self.socket.send_json(&message).await;
