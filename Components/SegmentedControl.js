@@ -3,7 +3,7 @@ import { useStyles } from '../context/ThemeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** @param {{options: {value: unknown, label: string}[]}} props */
+/** @param {{options: {value: unknown, label: string, accessibilityLabel?: string}[]}} props */
 export function SegmentedControl({ options, value, onChange, style }) {
   const styles = useStyles(createStyles);
   return (
@@ -14,6 +14,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
           <Touchable
             key={String(option.value)}
             role="tab"
+            aria-label={option.accessibilityLabel}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}

@@ -3,14 +3,29 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useConfirmation } from './useConfirmation';
 import { useTranslation } from './useTranslation';
 
+/** Returns `confirmDiscard()`, which resolves to whether the user gives up the unsaved input. */
+export function useDiscardConfirmation() {
+  const requestConfirmation = useConfirmation();
+  const { t } = useTranslation();
+  return useCallback(
+    () =>
+      requestConfirmation({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+      }),
+    [requestConfirmation, t],
+  );
+}
+
 /**
  * Asks before the screen closes while `hasUnsavedChanges`, whether by button, gesture or Android's
  * back key. Returns `disableGuard`, to call just before leaving after a save.
  */
 export function useDiscardGuard(hasUnsavedChanges) {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
   const isDisabledRef = useRef(false);
 
   useEffect(() => {
@@ -18,15 +33,9 @@ export function useDiscardGuard(hasUnsavedChanges) {
     return navigation.addListener('beforeRemove', async (event) => {
       if (isDisabledRef.current) return;
       event.preventDefault();
-      const isConfirmed = await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-      });
-      if (isConfirmed) navigation.dispatch(event.data.action);
+      if (await confirmDiscard()) navigation.dispatch(event.data.action);
     });
-  }, [hasUnsavedChanges, navigation, requestConfirmation, t]);
+  }, [confirmDiscard, hasUnsavedChanges, navigation]);
 
   return useCallback(() => {
     isDisabledRef.current = true;

@@ -1,0 +1,59 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
+import {
+  activateQuestionnaire,
+  createQuestionnaire,
+  listQuestionnaires,
+} from '../../services/api/questionnaires';
+import { moveEntry } from '../../utils/listEditing';
+import { areQuestionsEqual, reuseStoredQuestions } from '../../utils/questionForm';
+
+/**
+ * Returns the `query` of a restaurant's versions, newest first, and two mutations: `activation`
+ * takes a stored version, and `publication` takes the questions that diners are to answer.
+ */
+export function useQuestionnaires(restaurantId) {
+  const { t } = useTranslation();
+  const { client, queryClient } = useRuntime();
+  const { showToast } = useToast();
+  const queryKey = ['manager', 'restaurants', restaurantId, 'questionnaires'];
+  const query = useQuery({ queryKey, queryFn: () => listQuestionnaires(client, restaurantId) });
+
+  /** Reusing an equal version keeps a repeated attempt from storing a copy. */
+  async function findOrCreateVersion(questions) {
+    const versions = queryClient.getQueryData(queryKey);
+    const equalVersion = versions.find((stored) => areQuestionsEqual(stored.questions, questions));
+    if (equalVersion) return equalVersion;
+
+    const storedQuestions = versions.flatMap((stored) => stored.questions);
+    const newQuestions = reuseStoredQuestions(questions, storedQuestions);
+    const newVersion = await createQuestionnaire(client, restaurantId, newQuestions);
+    queryClient.setQueryData(queryKey, (cached) => cached && moveEntry(cached, newVersion, 0));
+    return newVersion;
+  }
+
+  const activateVersion = ({ id }) => activateQuestionnaire(client, id);
+
+  const callbacks = {
+    onSuccess({ id, version }) {
+      queryClient.setQueryData(queryKey, (cached) =>
+        cached?.map((stored) => ({ ...stored, active: stored.id === id })),
+      );
+      showToast(t('questionnaire.activated', { version }));
+    },
+    // Replaces an older list request, and finds a version whose response was lost.
+    onSettled() {
+      queryClient.invalidateQueries({ queryKey });
+    },
+  };
+
+  const activation = useMutation({ mutationFn: activateVersion, ...callbacks });
+  const publication = useMutation({
+    mutationFn: async (questions) => activateVersion(await findOrCreateVersion(questions)),
+    ...callbacks,
+  });
+
+  return { query, activation, publication };
+}
