@@ -8,7 +8,7 @@ const PLAUSIBLE_PRICE_MIN_UZS = 500;
 const PLAUSIBLE_FRACTIONAL_WEIGHT_MIN = 5;
 
 /** A separator before exactly three digits groups thousands. Any other dot or comma is decimal. */
-const NUMBER_PATTERN = /([1-9]\d{0,2}(?:[\p{Zs}.,'’]\d{3})+|\d+)(?:[.,](\d+))?/gu;
+const NUMBER_PATTERN = /([1-9]\d{0,2}(?:[\p{Zs}.,'’]\d{3}(?!\d))+|\d+)(?:[.,](\d+))?/gu;
 /** A price copied from the app has a word joiner after each thin space. */
 const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 const APOSTROPHE_PATTERN = /['ʻʼ‘’`´]/g;

@@ -7,8 +7,15 @@ import {
   createQuestionnaire,
   listQuestionnaires,
 } from '../../services/api/questionnaires';
-import { moveEntry } from '../../utils/listEditing';
+import { upsertEntry } from '../../utils/listEditing';
 import { areQuestionsEqual, reuseStoredQuestions } from '../../utils/questionForm';
+
+function markActive(versions, activeVersion) {
+  const inactiveVersions = versions.map((stored) => ({ ...stored, active: false }));
+  return upsertEntry(inactiveVersions, activeVersion).sort(
+    (first, second) => second.version - first.version,
+  );
+}
 
 /**
  * Returns the `query` of a restaurant's versions, newest first, and two mutations: `activation`
@@ -23,25 +30,21 @@ export function useQuestionnaires(restaurantId) {
 
   /** Reusing an equal version keeps a repeated attempt from storing a copy. */
   async function findOrCreateVersion(questions) {
-    const versions = queryClient.getQueryData(queryKey);
+    const versions = await listQuestionnaires(client, restaurantId);
     const equalVersion = versions.find((stored) => areQuestionsEqual(stored.questions, questions));
     if (equalVersion) return equalVersion;
 
     const storedQuestions = versions.flatMap((stored) => stored.questions);
     const newQuestions = reuseStoredQuestions(questions, storedQuestions);
-    const newVersion = await createQuestionnaire(client, restaurantId, newQuestions);
-    queryClient.setQueryData(queryKey, (cached) => cached && moveEntry(cached, newVersion, 0));
-    return newVersion;
+    return createQuestionnaire(client, restaurantId, newQuestions);
   }
 
   const activateVersion = ({ id }) => activateQuestionnaire(client, id);
 
   const callbacks = {
-    onSuccess({ id, version }) {
-      queryClient.setQueryData(queryKey, (cached) =>
-        cached?.map((stored) => ({ ...stored, active: stored.id === id })),
-      );
-      showToast(t('questionnaire.activated', { version }));
+    onSuccess(activeVersion) {
+      queryClient.setQueryData(queryKey, (cached) => cached && markActive(cached, activeVersion));
+      showToast(t('questionnaire.activated', { version: activeVersion.version }));
     },
     // Replaces an older list request, and finds a version whose response was lost.
     onSettled() {

@@ -39,6 +39,7 @@ export const buildRestaurant = (overrides) => ({
   ratingDistribution: [0, 0, 0, 0, 0],
   menu: [],
   questionnaire: null,
+  questionnaireVersions: [],
   tables: [],
   revision: 1,
   rejectReason: null,

@@ -6,7 +6,9 @@ import { createDatabase } from './database';
 import { createEventServer } from './events';
 import { createFaults } from './faults';
 import { addManagerRestaurantRoutes } from './managerRestaurantRoutes';
+import { addMenuRoutes } from './menuRoutes';
 import { addPublicRoutes } from './publicRoutes';
+import { addQuestionnaireRoutes } from './questionnaireRoutes';
 import { requireSession, sendProblem } from './responses';
 import { addReviewRoutes } from './reviewRoutes';
 
@@ -18,6 +20,8 @@ const ROUTE_MODULES = [
   // Managers
   addAccountRoutes,
   addManagerRestaurantRoutes,
+  addMenuRoutes,
+  addQuestionnaireRoutes,
 ];
 
 export async function startFakeServer(clock) {
