@@ -40,14 +40,14 @@ export function createClusterFinder(restaurants) {
     const index = indexesByLevel[level];
 
     return index.getClusters([west, south, east, north], level).map(({ geometry, properties }) => {
-      const [lng, lat] = geometry.coordinates;
-      const position = { lat, lng };
       if (!properties.cluster) {
-        return { id: properties.id, position, count: 1, listRestaurants: () => [properties] };
+        const { id, lat, lng } = properties;
+        return { id, position: { lat, lng }, count: 1, listRestaurants: () => [properties] };
       }
+      const [lng, lat] = geometry.coordinates;
       return {
         id: `cluster-${properties.cluster_id}`,
-        position,
+        position: { lat, lng },
         count: properties.point_count,
         listRestaurants: () =>
           index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties),

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +20,7 @@ import { useMapMarkers } from './useMapMarkers';
 
 export function MapScreen() {
   const { t } = useTranslation();
-  const { isDark } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [viewport, setViewport] = useState(null);
@@ -43,7 +44,12 @@ export function MapScreen() {
         onPress={clearSelection}
       />
       {/* The tiles have no dark style, so light status bar icons need their own ground. */}
-      {isDark && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
+      {isDark && (
+        <LinearGradient
+          colors={[colors.background, colors.transparent]}
+          style={[styles.statusBarScrim, { height: 2 * insets.top }]}
+        />
+      )}
       <View style={[styles.topOverlay, { top: insets.top }]}>
         <LocationBar onRetry={centerOnUser} />
         <CatalogStatusBar />
@@ -70,9 +76,9 @@ export function MapScreen() {
   );
 }
 
-const createStyles = ({ colors, radii, shadows, spacing }) =>
+const createStyles = ({ radii, shadows, spacing }) =>
   StyleSheet.create({
-    statusBarScrim: { position: 'absolute', width: '100%', backgroundColor: colors.scrim },
+    statusBarScrim: { position: 'absolute', width: '100%', pointerEvents: 'none' },
     topOverlay: {
       position: 'absolute',
       left: spacing.lg,

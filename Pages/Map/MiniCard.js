@@ -57,9 +57,15 @@ export function MiniCard({ restaurant }) {
 
 const createStyles = ({ radii, shadows, spacing }) =>
   StyleSheet.create({
-    card: { ...shadows.floating, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+    card: {
+      ...shadows.floating,
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: spacing.md,
+    },
     cover: { width: '27%', aspectRatio: 1, borderRadius: radii.md },
     summary: { flex: 1 },
     status: { marginTop: spacing.sm, rowGap: spacing.xs },
-    chevron: { marginLeft: -spacing.md, marginRight: -spacing.xs },
+    chevron: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   });

@@ -39,5 +39,10 @@ const createStyles = ({ spacing }) =>
     list: { marginTop: -spacing.md },
     content: { paddingHorizontal: spacing.md },
     // The vertical padding keeps the card's shadow inside the scroll view.
-    cell: { paddingHorizontal: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.lg },
+    cell: {
+      flexGrow: 1,
+      paddingHorizontal: spacing.xs,
+      paddingTop: spacing.md,
+      paddingBottom: spacing.lg,
+    },
   });
