@@ -49,6 +49,8 @@ export async function createRestaurant(page, t, name) {
 
   await page.getByRole('button', { name: t('restaurantEditor.chooseCity') }).click();
   await page.getByRole('radio').first().click();
+  // Until the city sheet has closed, it covers the map.
+  await expect(page.getByRole('radio')).toHaveCount(0);
   await getField(page, t('restaurantEditor.district')).fill('Chilonzor');
   await getField(page, t('restaurantEditor.address')).fill('Bunyodkor shoh koʻchasi 12');
   const map = getMapFrame(page);
