@@ -37,9 +37,10 @@ export function createRestaurantCache({ boundedCache, client, clock }) {
     /** Resolves to the server's current copy, and caches it. `knownCopy` may be `null`. */
     async revalidateCopy(restaurantId, knownCopy) {
       const response = await fetchRestaurant(client, restaurantId, knownCopy?.etag);
-      const copy = response
-        ? { ...createCopy(response.data, clock.now()), etag: response.etag }
-        : { ...knownCopy, fetchedAt: clock.now() };
+      const copy = {
+        ...createCopy(response?.data ?? knownCopy.restaurant, clock.now()),
+        etag: (response ?? knownCopy).etag,
+      };
       dishKeysById.set(restaurantId, copy.dishKeys.join(''));
       return writeValue(getCopyKey(restaurantId), copy);
     },

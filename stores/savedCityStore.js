@@ -50,6 +50,8 @@ export function createSavedCityStore({ adapters, catalogStore, client, durableSt
         const error = cause instanceof ApiError ? cause : { code: 'storage_full' };
         setDownload(cityId, controller.signal.aborted ? undefined : { error, hasPhotos });
       } finally {
+        // Ends the photo requests that ran beside a failed one.
+        controller.abort();
         controllersByCityId.delete(cityId);
       }
     },

@@ -39,31 +39,30 @@ export function createSearchKeyGetter(categories) {
 }
 
 function sortByDistance(restaurants, position) {
-  return restaurants
-    .map((restaurant) => ({ restaurant, meters: getDistanceMeters(position, restaurant) }))
-    .sort((first, second) => first.meters - second.meters)
-    .map(({ restaurant }) => restaurant);
+  // Each number holds a distance and an index, so the sort needs no comparator: an interpreter
+  // spends most of a sort on calls to it.
+  const count = restaurants.length;
+  const sortKeys = Float64Array.from(
+    restaurants,
+    (restaurant, index) => Math.round(getDistanceMeters(position, restaurant)) * count + index,
+  );
+  return Array.from(sortKeys.sort(), (sortKey) => restaurants[sortKey % count]);
 }
 
-/**
- * Returns the `restaurants` that match `text`, then the other `dishMatches`. Both groups pass
- * `filters`, and each is ordered by distance when `position` is set.
- */
-export function searchRestaurants(
-  restaurants,
-  { text, getSearchKey, filters, dishMatches, position },
-) {
-  const isMatch = createMatcher(text);
-  const nameMatches = filterRestaurants(restaurants, filters).filter((restaurant) =>
-    isMatch(getSearchKey(restaurant)),
-  );
-  const otherMatches = new Map(
-    filterRestaurants(dishMatches, filters).map((match) => [match.id, match]),
-  );
-  nameMatches.forEach(({ id }) => otherMatches.delete(id));
+/** Returns the `restaurants` that pass `filters`, nearest first when `position` is set. */
+export function selectRestaurants(restaurants, { position, ...filters }) {
+  const selection = filterRestaurants(restaurants, filters);
+  return position ? sortByDistance(selection, position) : selection;
+}
 
-  const orderGroup = (group) => (position ? sortByDistance(group, position) : group);
-  return orderGroup(nameMatches).concat(orderGroup([...otherMatches.values()]));
+/** Returns the `restaurants` that match `text`, then the other `dishMatches`. */
+export function searchRestaurants(restaurants, { text, getSearchKey, dishMatches }) {
+  if (text === '') return restaurants;
+  const isMatch = createMatcher(text);
+  const nameMatches = restaurants.filter((restaurant) => isMatch(getSearchKey(restaurant)));
+  const otherMatches = new Map(dishMatches.map((match) => [match.id, match]));
+  nameMatches.forEach(({ id }) => otherMatches.delete(id));
+  return nameMatches.concat([...otherMatches.values()]);
 }
 
 /** As on the server, the query's words that `restaurantKey` lacks must all be in one dish. */

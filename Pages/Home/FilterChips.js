@@ -3,11 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../Components/Chip';
 import { ChipRow } from '../../Components/ChipRow';
 import { OptionSheet } from '../../Components/OptionSheet';
-import { useStyles } from '../../context/ThemeContext';
+import { SkeletonBlock } from '../../Components/Skeleton';
+import { useStyles, useTheme } from '../../context/ThemeContext';
 import { useCatalogStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 
 const MIN_RATINGS = [null, 3, 4, 4.5];
+const SKELETON_WIDTHS = [
+  [44, 88, 112, 80],
+  [136, 96, 104],
+];
 
 export function FilterChips({ criteria, onChange }) {
   const { categoryId, minRating, isOpenNow, isNearestFirst } = criteria;
@@ -17,6 +22,7 @@ export function FilterChips({ criteria, onChange }) {
   const [isRatingSheetOpen, setIsRatingSheetOpen] = useState(false);
   const getRatingLabel = (rating) => (rating ? `${rating}+` : t('home.filters.anyRating'));
 
+  if (categories.length === 0) return <ChipSkeletons />;
   return (
     <View style={styles.rows}>
       <ChipRow>
@@ -71,4 +77,26 @@ export function FilterChips({ criteria, onChange }) {
   );
 }
 
-const createStyles = ({ spacing }) => StyleSheet.create({ rows: { paddingVertical: spacing.sm } });
+function ChipSkeletons() {
+  const { sizes } = useTheme();
+  const styles = useStyles(createStyles);
+  const hasFailed = useCatalogStore((catalog) => catalog.error !== null);
+  return (
+    <View style={[styles.rows, hasFailed && styles.invisible]}>
+      {SKELETON_WIDTHS.map((widths) => (
+        <ChipRow key={widths[0]} scrollEnabled={false} style={styles.skeletonRow}>
+          {widths.map((width) => (
+            <SkeletonBlock key={width} width={width} height={sizes.chip} radius="pill" />
+          ))}
+        </ChipRow>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    rows: { paddingVertical: spacing.sm },
+    skeletonRow: { paddingVertical: spacing.xs },
+    invisible: { opacity: 0 },
+  });

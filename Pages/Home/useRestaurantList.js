@@ -5,7 +5,11 @@ import {
   useFavoriteStore,
   useSettingsStore,
 } from '../../hooks/useStores';
-import { createSearchKeyGetter, searchRestaurants } from '../../utils/restaurantSearch';
+import {
+  createSearchKeyGetter,
+  searchRestaurants,
+  selectRestaurants,
+} from '../../utils/restaurantSearch';
 import { useDishSearch } from './useDishSearch';
 
 export const DEFAULT_CRITERIA = {
@@ -37,21 +41,21 @@ export function useRestaurantList(criteria, position) {
     needsAllPages: isOpenNow || isFavoritesOnly || position !== null,
   });
   const getSearchKey = useMemo(() => createSearchKeyGetter(categories), [categories]);
-  const restaurants = useMemo(() => {
-    const filters = { cityId, categoryId, minRating, openAt, allowedIds };
-    return searchRestaurants(catalog, { text, getSearchKey, filters, dishMatches, position });
-  }, [
-    allowedIds,
-    catalog,
-    categoryId,
-    cityId,
-    dishMatches,
-    getSearchKey,
-    minRating,
-    openAt,
-    position,
-    text,
-  ]);
+  const selection = useMemo(
+    () => ({ cityId, categoryId, minRating, openAt, allowedIds, position }),
+    [allowedIds, categoryId, cityId, minRating, openAt, position],
+  );
+  // A separate step, so that a keystroke does not filter and sort the catalog again.
+  const candidates = useMemo(() => selectRestaurants(catalog, selection), [catalog, selection]);
+  const restaurants = useMemo(
+    () =>
+      searchRestaurants(candidates, {
+        text,
+        getSearchKey,
+        dishMatches: selectRestaurants(dishMatches, selection),
+      }),
+    [candidates, dishMatches, getSearchKey, selection, text],
+  );
   const matchedItemsById = useMemo(
     () => new Map(dishMatches.map((match) => [match.id, match.matchedItems])),
     [dishMatches],
