@@ -31,6 +31,7 @@ export async function createTestRuntime() {
   const foregroundEvents = createEventSource();
   const connectEvents = createEventSource();
   const adapters = {
+    appLinks: { getInitialUrl: async () => null, subscribeToUrl: createEventSource().subscribe },
     appState: { subscribeToForeground: foregroundEvents.subscribe },
     clock: createFakeClock(),
     createWebSocket,

@@ -1,5 +1,7 @@
 import {
+  formatByteCount,
   formatDateTime,
+  formatDistance,
   formatPhone,
   formatPrice,
   formatRelativeDate,
@@ -43,4 +45,21 @@ test.each([
   ['2027-01-03T09:05:00Z', '3 January, 14:05'],
 ])('the Tashkent time of %s reads "%s"', (instant, expected) => {
   expect(formatDateTime(t, instant, NOW)).toBe(expected);
+});
+
+test.each([
+  [847, '850\u00A0m'],
+  [996, '1\u00A0km'],
+  [2440, '2.4\u00A0km'],
+  [268_400, '268\u00A0km'],
+])('%d metres read as %s', (meters, expected) => {
+  expect(formatDistance(t, meters)).toBe(expected);
+});
+
+test.each([
+  [10, '1\u00A0KB'],
+  [999_500, '1\u00A0MB'],
+  [3_460_000, '3.5\u00A0MB'],
+])('%d bytes read as %s', (byteCount, expected) => {
+  expect(formatByteCount(t, byteCount)).toBe(expected);
 });

@@ -28,6 +28,7 @@ export async function startBackend() {
 
   return {
     url: server.url,
+    dataDirectory,
     demoTables: readDemoTables(dataDirectory, server.url),
     smtpSink,
     diner,
