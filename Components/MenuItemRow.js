@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
+import { Icon } from './Icon';
 import { MenuItemPrice } from './MenuItemPrice';
 import { Photo } from './Photo';
 import { Text } from './Text';
@@ -28,7 +29,9 @@ export const MenuItemRow = memo(function MenuItemRow({ item, onPress, style }) {
         <MenuItemPrice item={item} />
       </View>
       {item.photo && (
-        <View style={!item.available && styles.unavailablePhoto}>
+        <View style={[styles.frame, !item.available && styles.unavailablePhoto]}>
+          {/* Stays visible when the photo cannot be downloaded. */}
+          <Icon name="silverware-variant" size={28} color="outline" />
           <Photo photoId={item.photo} size="small" style={styles.photo} />
         </View>
       )}
@@ -46,7 +49,16 @@ const createStyles = ({ colors, opacity, radii, spacing }) =>
       borderColor: colors.border,
     },
     texts: { flex: 1, gap: spacing.xs },
-    photo: { width: 104, height: 96, borderRadius: radii.md },
+    frame: {
+      width: 104,
+      height: 96,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.md,
+      backgroundColor: colors.surfaceVariant,
+      overflow: 'hidden',
+    },
+    photo: { position: 'absolute', inset: 0, backgroundColor: colors.transparent },
     // iOS ignores the filter and shows the faded photo.
     unavailablePhoto: { opacity: opacity.disabled, filter: 'grayscale(1)' },
   });

@@ -10,7 +10,8 @@ export function buildMenuRows(sections) {
 
 /**
  * Returns `filterMenu(query)`, which gives the sections that hold matching items. An item matches
- * by its name, its description or its section's title. The first search builds the keys.
+ * by its name, its description or its section's title. `query` is `null` while the search is
+ * closed; the blank query of a newly opened search builds the keys, ahead of the first keystroke.
  */
 export function createMenuFilter(menu) {
   const searchKeys = new Map();
@@ -31,7 +32,7 @@ export function createMenuFilter(menu) {
   }
 
   return function filterMenu(query) {
-    const sections = query.trim() === '' ? menu : searchSections(query);
+    const sections = query === null ? menu : searchSections(query);
     return sections.filter((section) => section.items.length > 0);
   };
 }

@@ -59,8 +59,14 @@ export function MenuList({ sections, query }) {
 
   return (
     <>
-      <SectionStrip sections={sections} selectedId={selectedSection.id} onSelect={jumpToSection} />
-      {query === '' && <MenuNotes />}
+      {sections.length > 1 && (
+        <SectionStrip
+          sections={sections}
+          selectedId={selectedSection.id}
+          onSelect={jumpToSection}
+        />
+      )}
+      {query === null && <MenuNotes />}
       <FlashList
         ref={listRef}
         data={rows}

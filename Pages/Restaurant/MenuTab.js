@@ -26,7 +26,7 @@ export function MenuTab({ navigation }) {
   const closeSearch = useCallback(() => setSearchText(null), []);
   useAndroidBackButton(isSearchOpen && isFocused, closeSearch);
 
-  const query = useDeferredValue(searchText?.trim() ?? '');
+  const query = useDeferredValue(searchText);
   const filterMenu = useMemo(() => createMenuFilter(restaurant.menu), [restaurant.menu]);
   const sections = useMemo(() => filterMenu(query), [filterMenu, query]);
   const hasItems = restaurant.menu.some((section) => section.items.length > 0);

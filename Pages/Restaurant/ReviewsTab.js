@@ -6,6 +6,7 @@ import { CardListSkeleton } from '../../Components/CardListSkeleton';
 import { EmptyState } from '../../Components/EmptyState';
 import { ErrorState } from '../../Components/ErrorState';
 import { IconButton } from '../../Components/IconButton';
+import { Notice } from '../../Components/Notice';
 import { OfflineBanner } from '../../Components/OfflineBanner';
 import { PendingReviewCard } from '../../Components/PendingReviewCard';
 import { RatingSummary } from '../../Components/RatingSummary';
@@ -18,6 +19,7 @@ import { useReviews } from '../../hooks/useReviews';
 import { useReviewQueueStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { findPendingReview } from '../../stores/reviewQueueStore';
+import { describeError } from '../../utils/errorMessages';
 import { ReportSheet } from './ReportSheet';
 import { useOpenRestaurant } from './RestaurantContext';
 import { useOpenRateScreen } from './useOpenRateScreen';
@@ -26,10 +28,8 @@ export function ReviewsTab() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const openRateScreen = useOpenRateScreen();
-  const { restaurant } = useOpenRestaurant();
-  const { reviews, fetchedAt, error, refresh, loadMore, hasMore, isLoadingMore } = useReviews(
-    restaurant.id,
-  );
+  const { restaurant, refresh } = useOpenRestaurant();
+  const { reviews, fetchedAt, error, loadMore, hasMore, isLoadingMore } = useReviews(restaurant.id);
   const { isRefreshing, startRefresh } = useRefresh(refresh);
   const [reportedId, setReportedId] = useState(null);
 
@@ -49,6 +49,18 @@ export function ReviewsTab() {
           onPress={openRateScreen}
         />
       )}
+    </View>
+  );
+
+  const footer = (
+    <View style={styles.row}>
+      {error && <Notice icon="alert-circle-outline" message={describeError(t, error)} />}
+      <Button
+        variant="text"
+        label={t('reviews.showMore')}
+        isLoading={isLoadingMore}
+        onPress={loadMore}
+      />
     </View>
   );
 
@@ -94,17 +106,7 @@ export function ReviewsTab() {
         keyExtractor={(review) => review.id}
         ListHeaderComponent={header}
         ListEmptyComponent={renderPlaceholder()}
-        ListFooterComponent={
-          hasMore ? (
-            <Button
-              variant="text"
-              label={t('reviews.showMore')}
-              isLoading={isLoadingMore}
-              onPress={loadMore}
-              style={styles.row}
-            />
-          ) : null
-        }
+        ListFooterComponent={hasMore ? footer : null}
         onEndReached={loadMore}
         refreshing={isRefreshing}
         onRefresh={startRefresh}
