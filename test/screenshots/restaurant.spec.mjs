@@ -122,6 +122,7 @@ test('extreme and empty', async ({ backend, captureScreen, openApp, page, t }) =
   const { items: reviews } = await backend.diner.get(`/restaurants/${id}/reviews`);
   await (await backend.createClient('manager')).delete(`/manager/sections/${menu[0].id}`);
   await (await backend.createClient('curator')).post(`/curator/reviews/${reviews[0].id}/hide`);
+  await openRestaurantTab(page, t, 'reviews');
   await waitForHeading(page, t('reviews.empty.title'));
   await captureScreen('restaurant-reviews-empty');
   await openRestaurantTab(page, t, 'menu');
