@@ -12,21 +12,22 @@ export function buildMenuRows(sections) {
  * Returns `filterMenu(query)`, which gives the sections that hold matching items. An item matches
  * by its name, its description or its section's title. `query` is `null` while the search is
  * closed; the blank query of a newly opened search builds the keys, ahead of the first keystroke.
+ * Filters that share `searchKeys` reuse the keys of unchanged section and item objects.
  */
-export function createMenuFilter(menu) {
-  const searchKeys = new Map();
-
-  function getSearchKey(id, ...texts) {
-    if (!searchKeys.has(id)) searchKeys.set(id, texts.map(createSearchKey).join(''));
-    return searchKeys.get(id);
+export function createMenuFilter(menu, searchKeys = new WeakMap()) {
+  function getSearchKey(record, ...texts) {
+    if (!searchKeys.has(record)) searchKeys.set(record, texts.map(createSearchKey).join(''));
+    return searchKeys.get(record);
   }
 
   function searchSections(query) {
     const isMatch = createMatcher(query);
     return menu.map((section) => ({
       ...section,
-      items: section.items.filter(({ id, name, description }) =>
-        isMatch(getSearchKey(section.id, section.title) + getSearchKey(id, name, description)),
+      items: section.items.filter((item) =>
+        isMatch(
+          getSearchKey(section, section.title) + getSearchKey(item, item.name, item.description),
+        ),
       ),
     }));
   }
