@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../Components/Icon';
+import { OfflineBanner } from '../../Components/OfflineBanner';
+import { PagedList } from '../../Components/PagedList';
+import { ReviewCard } from '../../Components/ReviewCard';
+import { ReviewStatusBadge } from '../../Components/ReviewStatusBadge';
+import { Row } from '../../Components/Row';
+import { Text } from '../../Components/Text';
+import { Touchable } from '../../Components/Touchable';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useStyles } from '../../context/ThemeContext';
+import { useToast } from '../../hooks/useToast';
+import { useTranslation } from '../../hooks/useTranslation';
+import { moderateReview } from '../../services/api/curator';
+import { DecisionButton } from './DecisionButton';
+import { CURATOR_KEY, useDecisionMutation } from './curatorQueries';
+
+const ACTIONS_BY_STATUS = { visible: ['hide'], reported: ['keep', 'hide'], hidden: ['restore'] };
+
+/** Reviews with the decisions that their status allows. The report queue names each restaurant. */
+export function ModeratedReviewList({ list, isReportQueue = false, emptyState }) {
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const styles = useStyles(createStyles);
+  const { showError } = useToast();
+  const { mutateAsync, isPending, variables } = useDecisionMutation({
+    sendDecision: ({ reviewId, action }) => moderateReview(client, reviewId, action),
+    describeResult: ({ action }) => t(`curator.reviewDone.${action}`),
+  });
+
+  const renderCard = (review) => (
+    <ReviewCard
+      review={review}
+      trailing={!isReportQueue && <ReviewStatusBadge status={review.status} />}
+    >
+      {isReportQueue && <RestaurantLink review={review} />}
+      <Row justify="flex-end">
+        {ACTIONS_BY_STATUS[review.status].map((action) => (
+          <DecisionButton
+            key={action}
+            action={action}
+            isCompact
+            isLoading={isPending && variables.reviewId === review.id && variables.action === action}
+            onPress={() => mutateAsync({ reviewId: review.id, action }).catch(showError)}
+            style={review.status === 'reported' && styles.fill}
+          />
+        ))}
+      </Row>
+    </ReviewCard>
+  );
+
+  return (
+    <>
+      <OfflineBanner fetchedAt={list.query.dataUpdatedAt} />
+      <PagedList
+        list={list}
+        refreshKey={CURATOR_KEY}
+        renderCard={renderCard}
+        emptyState={emptyState}
+      />
+    </>
+  );
+}
+
+function RestaurantLink({ review: { restaurantId, restaurantName } }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('CuratorRestaurant', { restaurantId, initialTab: 'reviews' })
+      }
+    >
+      <Row style={styles.link}>
+        <Icon name="storefront-outline" size={20} color="textSecondary" />
+        <Text variant="label" numberOfLines={1} style={styles.fill}>
+          {restaurantName}
+        </Text>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors, sizes }) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    link: { minHeight: sizes.touchTarget, borderTopWidth: 1, borderTopColor: colors.border },
+  });
