@@ -6,8 +6,6 @@ import { useStyles } from '../context/ThemeContext';
 import { useTranslation } from '../hooks/useTranslation';
 import { Icon } from './Icon';
 
-const HANDLE_ACTIONS = [{ name: 'activate' }];
-
 /**
  * A column of `entries` that are reordered by their handles. It mounts every entry, so callers
  * bound their number. `renderEntry(entry, handle)` places the handle. A drop calls
@@ -64,13 +62,14 @@ export function SortableList({
 function DragHandle({ name, onActivate }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const label = t('common.move.handle', { name });
   return (
     <Sortable.Handle>
       <View
         accessible
         role="button"
-        aria-label={t('common.move.handle', { name })}
-        accessibilityActions={HANDLE_ACTIONS}
+        aria-label={label}
+        accessibilityActions={[{ name: 'activate', label }]}
         onAccessibilityAction={onActivate}
         // VoiceOver's double tap arrives here, TalkBack's as the `activate` action.
         onAccessibilityTap={onActivate}

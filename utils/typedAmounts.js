@@ -1,5 +1,5 @@
-// Prices and weights as people type them. The server reads imported files by the same rules, and
-// server/rules/price-cases.json tests both sides.
+// Prices and weights as people type them. server/rules/price-cases.json keeps these rules in step
+// with those of the server's menu import.
 import limits from '../constants/limits.json';
 
 /** No dish costs less, so a lower price was probably written in thousands. */

@@ -13,7 +13,7 @@ import { countItems } from '../../utils/menuEditing';
 import { buildEditorRows } from '../../utils/menuEditorRows';
 import { createMenuFilter } from '../../utils/menuRows';
 import { ROW_COMPONENTS } from './SectionRows';
-import { useScrollToNewSection } from './useScrollToNewSection';
+import { useRevealNewSection } from './useRevealNewSection';
 
 /** A shorter menu fits on two screens. */
 const SEARCHABLE_MIN_ITEMS = 13;
@@ -31,9 +31,11 @@ export function EditableMenuList({ menu, commands, refetchMenu }) {
   const { isRefreshing, startRefresh } = useRefresh(() =>
     refetchMenu({ throwOnError: true }).catch(showError),
   );
-  useScrollToNewSection(listRef, menu.length);
+  useRevealNewSection(menu.length, listRef, setSearchText);
 
-  const filterMenu = useMemo(() => createMenuFilter(menu), [menu]);
+  // Outlives each edit, so that only the changed items need new search keys.
+  const [searchKeys] = useState(() => new WeakMap());
+  const filterMenu = useMemo(() => createMenuFilter(menu, searchKeys), [menu, searchKeys]);
   const rows = useMemo(() => {
     const isFiltered = query !== '';
     return buildEditorRows(isFiltered ? filterMenu(query) : menu, { isFiltered });

@@ -35,14 +35,28 @@ async function listItemNames(draft) {
   return (await draft.getMenu()).map(({ items }) => items.map(({ name }) => name));
 }
 
-test('dragging an item stores its new position', async ({ openEditor, page, t }) => {
+test('two drags in a row store both new positions', async ({ openEditor, page, t }) => {
   const draft = await openEditor('menu', MENU_FILE);
 
   await dragEntry(page, t, 'Toʻy oshi', 'Samarqand oshi');
+  await dragEntry(page, t, 'Samarqand oshi', 'Choyxona oshi');
 
   await expect
     .poll(() => listItemNames(draft))
-    .toEqual([['Choyxona oshi', 'Samarqand oshi', 'Toʻy oshi'], ['Koʻk choy']]);
+    .toEqual([['Samarqand oshi', 'Choyxona oshi', 'Toʻy oshi'], ['Koʻk choy']]);
+});
+
+test('a dragged item returns when its order is not saved', async ({ openEditor, page, t }) => {
+  await openEditor('menu', MENU_FILE);
+  await page.route('**/menu/order', (route) => route.abort());
+  const getTop = async (name) => (await getDragHandle(page, t, name).boundingBox()).y;
+
+  await dragEntry(page, t, 'Toʻy oshi', 'Choyxona oshi');
+
+  await expect(page.getByText(t('errors.request.offline'))).toBeVisible();
+  await expect
+    .poll(async () => (await getTop('Choyxona oshi')) - (await getTop('Toʻy oshi')))
+    .toBeGreaterThan(0);
 });
 
 test('dragging a section stores its new position', async ({ openEditor, page, t }) => {
