@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext';
 import { getManagerRestaurant } from '../services/api/managerRestaurants';
+import { upsertEntry } from '../utils/listEditing';
 
 export const RESTAURANT_LIST_KEY = ['manager', 'restaurants', 'list'];
 
@@ -26,9 +27,7 @@ export function useRestaurantCache() {
   return function cacheRestaurant(restaurant) {
     queryClient.setQueryData(getProfileKey(restaurant.id), (cached) => cached && restaurant);
     queryClient.setQueryData(RESTAURANT_LIST_KEY, (restaurants = []) =>
-      restaurants.some(({ id }) => id === restaurant.id)
-        ? restaurants.map((cached) => (cached.id === restaurant.id ? restaurant : cached))
-        : [...restaurants, restaurant],
+      upsertEntry(restaurants, restaurant),
     );
     // Replaces a list request that started before the save.
     queryClient.invalidateQueries({ queryKey: RESTAURANT_LIST_KEY });
