@@ -1,9 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Logo } from './Logo';
 import { Text } from './Text';
+
+/** In a lower window, the full-size disc pushes the action out of view. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 /** The mark (or `icon`), a title, one sentence and the next action, centred in the free space. */
 export function EmptyState({
@@ -16,14 +19,20 @@ export function EmptyState({
   children,
 }) {
   const styles = useStyles(createStyles);
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const scale = isCompact ? 0.6 : 1;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      <View style={styles.disc}>
-        {icon ? <Icon name={icon} size={60} color="primaryText" /> : <Logo size={84} />}
+      <View style={[styles.disc, { width: 136 * scale, height: 136 * scale }]}>
+        {icon ? (
+          <Icon name={icon} size={60 * scale} color="primaryText" />
+        ) : (
+          <Logo size={84 * scale} />
+        )}
       </View>
       <Text role="heading" variant="heading" align="center">
         {title}
@@ -55,9 +64,8 @@ const createStyles = ({ colors, radii, spacing }) =>
       gap: spacing.sm,
       padding: spacing.xxl,
     },
+    compactContent: { paddingTop: spacing.sm },
     disc: {
-      width: 136,
-      height: 136,
       alignItems: 'center',
       justifyContent: 'center',
       marginBottom: spacing.md,

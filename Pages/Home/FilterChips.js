@@ -81,8 +81,9 @@ function ChipSkeletons() {
   const { sizes } = useTheme();
   const styles = useStyles(createStyles);
   const hasFailed = useCatalogStore((catalog) => catalog.error !== null);
+  if (hasFailed) return null;
   return (
-    <View style={[styles.rows, hasFailed && styles.invisible]}>
+    <View style={styles.rows}>
       {SKELETON_WIDTHS.map((widths) => (
         <ChipRow key={widths[0]} scrollEnabled={false} style={styles.skeletonRow}>
           {widths.map((width) => (
@@ -98,5 +99,4 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     rows: { paddingVertical: spacing.sm },
     skeletonRow: { paddingVertical: spacing.xs },
-    invisible: { opacity: 0 },
   });
