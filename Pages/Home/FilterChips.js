@@ -81,7 +81,7 @@ function ChipSkeletons() {
   const { sizes } = useTheme();
   const styles = useStyles(createStyles);
   const hasFailed = useCatalogStore((catalog) => catalog.error !== null);
-  if (hasFailed) return null;
+  if (hasFailed) return <View style={styles.spacer} />;
   return (
     <View style={styles.rows}>
       {SKELETON_WIDTHS.map((widths) => (
@@ -98,5 +98,6 @@ function ChipSkeletons() {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     rows: { paddingVertical: spacing.sm },
+    spacer: { height: 2 * spacing.xxl },
     skeletonRow: { paddingVertical: spacing.xs },
   });

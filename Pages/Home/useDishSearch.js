@@ -1,21 +1,14 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { useAdapters, useRuntime } from '../../context/RuntimeContext';
+import { useEffect, useMemo } from 'react';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useConnectionStore } from '../../hooks/useStores';
 import { fetchSearchPage } from '../../services/api/publicRestaurants';
 import { searchStoredMenus } from '../../stores/storedDishSearch';
 
-export const SEARCH_DEBOUNCE_MS = 250;
 const TEXT_MIN_LENGTH = 2;
 
 const getNextPageParam = (page) => page.nextCursor;
-
-function useDebouncedText(text) {
-  const { clock } = useAdapters();
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => clock.schedule(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS), [clock, text]);
-  return debouncedText;
-}
 
 /**
  * Finds restaurants by their dishes: in the stored menus until the server answers, and when it

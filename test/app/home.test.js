@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { SEARCH_DEBOUNCE_MS } from '../../Pages/Home/useDishSearch';
 import { buildDailyHours } from '../../dev/fakeServer/builders';
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/useDebouncedText';
 import { MINUTE_MS } from '../../utils/tashkentTime';
 import { fillField, pressButton, pressControl, pressRadio } from '../support/interactions';
 import { buildMenu } from '../support/menus';
