@@ -29,6 +29,8 @@ function useMenuMutation(restaurantId) {
   return useMutation({
     mutationKey: queryKey,
     scope: { id: queryKey.join('/') },
+    // The library polls a superseded mutation at this interval until it settles.
+    gcTime: 1000,
     async mutationFn(/** @type {MenuChange} */ { sendRequest, applyChange }) {
       const response = await sendRequest(queryClient.getQueryData(queryKey));
       queryClient.setQueryData(queryKey, (menu) => menu && applyChange(menu, response));
