@@ -3,8 +3,11 @@ import { useTranslation } from '../hooks/useTranslation';
 import { describeViolation } from '../utils/errorMessages';
 import { TextField } from './TextField';
 
-/** A TextField bound to react-hook-form. `rule` is a field rule as in utils/fieldRules.js. */
-export function FormTextField({ control, name, rule, ...props }) {
+/**
+ * A TextField bound to react-hook-form. `rule` is a field rule as in utils/fieldRules.js. The fields
+ * in `dependentNames` are validated again whenever this one is.
+ */
+export function FormTextField({ control, name, rule, dependentNames, ...props }) {
   const { t } = useTranslation();
 
   function validate(text, formValues) {
@@ -15,7 +18,7 @@ export function FormTextField({ control, name, rule, ...props }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name, rules: { validate } });
+  } = useController({ control, name, rules: { validate, deps: dependentNames } });
 
   return (
     <TextField

@@ -20,6 +20,7 @@ import { location } from './location';
 import { MapView } from './map';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
+import { printer } from './printer';
 import { tileCache } from './tileCache';
 import { createTileSource } from './tileSource';
 import { tokenStore } from './tokenStore';
@@ -46,6 +47,7 @@ export const adapters = {
   MapView,
   network,
   photoPicker,
+  printer,
   tileCache,
   tileSource: createTileSource(Constants.expoConfig.extra?.yandexTiles),
   TimePicker,

@@ -1,5 +1,6 @@
 import { DeleteAccountScreen } from '../Pages/Account/DeleteAccountScreen';
 import { DashboardScreen } from '../Pages/Dashboard/DashboardScreen';
+import { FeedbackScreen } from '../Pages/Feedback/FeedbackScreen';
 import { MenuEditorScreen } from '../Pages/MenuEditor/MenuEditorScreen';
 import { MenuItemScreen } from '../Pages/MenuEditor/MenuItemScreen';
 import { MenuOrderScreen } from '../Pages/MenuEditor/MenuOrderScreen';
@@ -9,6 +10,7 @@ import { QuestionnaireEditorScreen } from '../Pages/QuestionnaireEditor/Question
 import { QuestionnairePreviewScreen } from '../Pages/QuestionnaireEditor/QuestionnairePreviewScreen';
 import { QuestionnaireVersionsScreen } from '../Pages/QuestionnaireEditor/QuestionnaireVersionsScreen';
 import { RestaurantEditorScreen } from '../Pages/RestaurantEditor/RestaurantEditorScreen';
+import { TablesScreen } from '../Pages/Tables/TablesScreen';
 
 export const managerRoutes = [
   { name: 'Dashboard', component: DashboardScreen },
@@ -21,5 +23,7 @@ export const managerRoutes = [
   { name: 'QuestionnaireEditor', component: QuestionnaireEditorScreen },
   { name: 'QuestionnairePreview', component: QuestionnairePreviewScreen },
   { name: 'QuestionnaireVersions', component: QuestionnaireVersionsScreen },
+  { name: 'Tables', component: TablesScreen },
+  { name: 'Feedback', component: FeedbackScreen },
   { name: 'DeleteAccount', component: DeleteAccountScreen },
 ];

@@ -20,7 +20,7 @@ export function CuratorRestaurantCard({ restaurant, badges, children }) {
   const city = useCity(restaurant.cityId);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Touchable
         onPress={() => navigation.navigate('CuratorRestaurant', { restaurantId: restaurant.id })}
       >
@@ -48,7 +48,6 @@ export function CuratorRestaurantCard({ restaurant, badges, children }) {
 
 const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
-    card: { gap: spacing.md },
     cover: { width: 64, height: 64, borderRadius: radii.md, alignSelf: 'flex-start' },
     texts: { flex: 1, gap: spacing.xs },
   });

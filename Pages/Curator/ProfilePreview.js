@@ -39,7 +39,7 @@ export function ProfilePreview({ restaurant }) {
         </Row>
         {description ? <Text variant="bodySmall">{description}</Text> : null}
       </Card>
-      <Card style={styles.card}>
+      <Card>
         <DetailRow
           icon="map-marker-outline"
           label={t('curator.preview.address')}
@@ -47,7 +47,7 @@ export function ProfilePreview({ restaurant }) {
         />
         {lat !== null && <PinMap position={{ lat, lng }} style={styles.map} />}
       </Card>
-      <Card style={styles.card}>
+      <Card>
         <DetailRow
           icon="account-outline"
           tone="info"
@@ -111,7 +111,6 @@ function DetailRow({ icon, tone, label, value }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     content: { paddingTop: spacing.xs },
-    card: { gap: spacing.md },
     map: { height: 200 },
     detailTexts: { flex: 1 },
   });

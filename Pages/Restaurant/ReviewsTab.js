@@ -20,7 +20,7 @@ import { useReviewQueueStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { findPendingReview } from '../../stores/reviewQueueStore';
 import { describeError } from '../../utils/errorMessages';
-import { ReportSheet } from './ReportSheet';
+import { ReportSheet } from '../../Components/ReportSheet';
 import { useOpenRestaurant } from './RestaurantContext';
 import { useOpenRateScreen } from './useOpenRateScreen';
 

@@ -1,6 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+
 const MIME_TYPES = {
   '.css': 'text/css',
   '.js': 'text/javascript',
@@ -9,13 +11,14 @@ const MIME_TYPES = {
 };
 
 function readDataUri(specifier) {
-  const content = fs.readFileSync(require.resolve(specifier), 'base64');
+  const filePath = require.resolve(specifier, { paths: [PROJECT_DIRECTORY] });
+  const content = fs.readFileSync(filePath, 'base64');
   return `data:${MIME_TYPES[path.extname(specifier)]};base64,${content}`;
 }
 
 /**
  * Returns the source of a module that exports `html` as a string. Each `package:SPECIFIER` URL
- * becomes a data URI of that file in node_modules.
+ * becomes a data URI of the file that an import of SPECIFIER in the project's root would load.
  */
 function createHtmlModule(html) {
   const page = html.replace(/package:([\w@./-]+)/g, (_url, specifier) => readDataUri(specifier));

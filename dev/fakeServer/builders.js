@@ -40,6 +40,7 @@ export const buildRestaurant = (overrides) => ({
   menu: [],
   questionnaire: null,
   questionnaireVersions: [],
+  questionResults: [],
   tables: [],
   revision: 1,
   rejectReason: null,

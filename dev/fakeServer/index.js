@@ -2,15 +2,18 @@
 import { once } from 'node:events';
 import express from 'express';
 import { addAccountRoutes } from './accountRoutes';
+import { addCuratorRoutes } from './curatorRoutes';
 import { createDatabase } from './database';
 import { createEventServer } from './events';
 import { createFaults } from './faults';
+import { addFeedbackRoutes } from './feedbackRoutes';
 import { addManagerRestaurantRoutes } from './managerRestaurantRoutes';
 import { addMenuRoutes } from './menuRoutes';
 import { addPublicRoutes } from './publicRoutes';
 import { addQuestionnaireRoutes } from './questionnaireRoutes';
 import { requireSession, sendProblem } from './responses';
 import { addReviewRoutes } from './reviewRoutes';
+import { addTableRoutes } from './tableRoutes';
 
 /** Each receives `(router, database)`. */
 const ROUTE_MODULES = [
@@ -22,6 +25,11 @@ const ROUTE_MODULES = [
   addManagerRestaurantRoutes,
   addMenuRoutes,
   addQuestionnaireRoutes,
+  addTableRoutes,
+  addFeedbackRoutes,
+
+  // Curators
+  addCuratorRoutes,
 ];
 
 export async function startFakeServer(clock) {

@@ -19,6 +19,7 @@ import { linkOpener } from './linkOpener';
 import { linkSharer } from './linkSharer';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
+import { printer } from './printer';
 
 export const adapters = {
   appearance,
@@ -41,6 +42,7 @@ export const adapters = {
   MapView: IframeMap,
   network,
   photoPicker,
+  printer,
   // A page cannot clear the browser's HTTP cache.
   tileCache: { async clearTiles() {} },
   TimePicker,

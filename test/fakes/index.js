@@ -50,6 +50,7 @@ export function createFakeAdapters({ now } = {}) {
     MapView: FakeMapView,
     network: { subscribeToConnect: connectEvents.subscribe, emitConnect: connectEvents.emit },
     photoPicker: createFakePhotoPicker(),
+    printer: { printHtml: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     tileCache: { clearTiles: jest.fn(async () => {}) },
     tileSource: fakeTileSource,
     TimePicker: FakeTimePicker,

@@ -17,3 +17,10 @@ export async function approveRestaurant(page, t, name) {
   await expect(page.getByText(t('curator.restaurantDone.approve', { name }))).toBeVisible();
   await expect(page.getByRole('heading', { name: t('curator.title') })).toBeVisible();
 }
+
+export async function searchRestaurants(page, t, text) {
+  await openCuratorTab(page, t, 'all');
+  const response = page.waitForResponse('**/curator/restaurants?q=*');
+  await page.getByRole('searchbox', { name: t('curator.search.label') }).fill(text);
+  await response;
+}

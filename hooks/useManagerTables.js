@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import { useRuntime } from '../context/RuntimeContext';
+import { listTables } from '../services/api/tables';
+
+export const getTablesKey = (restaurantId) => ['manager', 'restaurants', restaurantId, 'tables'];
+
+/** Queries a restaurant's tables, in creation order. */
+export function useManagerTables(restaurantId) {
+  const { client } = useRuntime();
+  return useQuery({
+    queryKey: getTablesKey(restaurantId),
+    queryFn: () => listTables(client, restaurantId),
+  });
+}

@@ -1,0 +1,70 @@
+import { createApprovedRestaurant, postReview, submitThroughApi } from './support/apiSteps.mjs';
+import { openCuratorTab } from './support/curatorSteps.mjs';
+import { openRestaurant, openRestaurantTab } from './support/dinerSteps.mjs';
+import { expect, test } from './support/fixtures.mjs';
+import { getField } from './support/managerSteps.mjs';
+import { clickButton, openSignedInArea } from './support/signedInArea.mjs';
+
+async function openReviews(page, t, name) {
+  await openRestaurant(page, name);
+  await openRestaurantTab(page, t, 'reviews');
+}
+
+test('acceptance check 11: a hidden 1-star review leaves Reviews and the average', async ({
+  backend,
+  openApp,
+  page,
+  t,
+}) => {
+  const restaurant = await createApprovedRestaurant(backend, 'Zarafshon');
+  await postReview(backend, restaurant, { stars: 5, comment: 'Excellent somsa' });
+  const review = await postReview(backend, restaurant, { stars: 1, comment: 'Buy followers here' });
+  await backend.diner.post(`/reviews/${review.id}/report`);
+  await openApp({ loginName: 'curator' });
+  await openReviews(page, t, restaurant.name);
+  await expect(page.getByText(review.comment)).toBeVisible();
+  await expect(page.getByText('3.0', { exact: true }).last()).toBeVisible();
+
+  await page.reload();
+  await openSignedInArea(page, t, 'curator');
+  await openCuratorTab(page, t, 'reports');
+  await page
+    .getByText(review.comment)
+    .locator('..')
+    .getByRole('button', { name: t('curator.actions.hide') })
+    .click();
+  await expect(page.getByText(t('curator.reviewDone.hide'))).toBeVisible();
+
+  await page.reload();
+  await openReviews(page, t, restaurant.name);
+  await expect(page.getByText('5.0', { exact: true }).last()).toBeVisible();
+  await expect(page.getByText('Excellent somsa')).toBeVisible();
+  await expect(page.getByText(review.comment)).toBeHidden();
+});
+
+test('a submission arrives live in the open queue', async ({ backend, openApp, page, t }) => {
+  await openApp({ loginName: 'curator' });
+  await openSignedInArea(page, t, 'curator');
+  await expect(page.getByText(t('curator.actions.approve')).first()).toBeVisible();
+
+  await submitThroughApi(backend, 'Zarafshon');
+
+  await expect(page.getByText('Zarafshon', { exact: true })).toBeVisible();
+});
+
+test('the reason for a rejection reaches the manager', async ({ backend, openApp, page, t }) => {
+  const { id, name } = await submitThroughApi(backend, 'Zarafshon');
+  await openApp({ loginName: 'curator' });
+  await openSignedInArea(page, t, 'curator');
+
+  await clickButton(page, `${t('curator.actions.reject')}: ${name}`);
+  await getField(page, t('curator.reason.label')).fill('Wrong pin');
+  await clickButton(page, t('curator.actions.reject'));
+
+  await expect(page.getByText(t('curator.restaurantDone.reject', { name }))).toBeVisible();
+  const manager = await backend.createClient('manager');
+  expect(await manager.get(`/manager/restaurants/${id}`)).toMatchObject({
+    status: 'rejected',
+    rejectReason: 'Wrong pin',
+  });
+});
