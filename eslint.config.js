@@ -29,6 +29,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
+      'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'import/order': ['error', { alphabetize: { order: 'asc' } }],
