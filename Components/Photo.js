@@ -1,19 +1,22 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { durations } from '../constants/animations';
 import { useRuntime } from '../context/RuntimeContext';
-import { useTheme } from '../context/ThemeContext';
+import { useStyles } from '../context/ThemeContext';
 import { useSavedPhotoUri } from '../hooks/useSavedPhotoUri';
 import { useConnectionStore } from '../hooks/useStores';
 import { getPhotoUrl } from '../services/api/photos';
+import { Logo } from './Logo';
 
 /**
  * An uploaded photo, cached on disk. `size` is `small` in rows and `medium` on cards. A saved city's
- * small file shows until a larger size loads. A failed load is repeated after a reconnect.
+ * small file shows until a larger size loads. A failed load shows the mark, and is repeated after a
+ * reconnect.
  */
 export function Photo({ photoId, size, contentFit = 'cover', style, ...props }) {
   const { serverUrl } = useRuntime();
-  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const savedUri = useSavedPhotoUri(photoId);
   const reconnectCount = useConnectionStore((connection) => connection.reconnectCount);
   const [failedAttemptKey, setFailedAttemptKey] = useState(null);
@@ -23,6 +26,13 @@ export function Photo({ photoId, size, contentFit = 'cover', style, ...props }) 
   const savedSource = savedUri && { uri: savedUri };
   const isRemote = failedAttemptKey !== attemptKey && !(savedSource && size === 'small');
 
+  if (!isRemote && !savedSource) {
+    return (
+      <View style={[styles.placeholder, style]}>
+        <Logo size={size === 'small' ? 32 : 64} color="outline" />
+      </View>
+    );
+  }
   return (
     <Image
       source={isRemote ? { uri: url } : savedSource}
@@ -33,8 +43,18 @@ export function Photo({ photoId, size, contentFit = 'cover', style, ...props }) 
       cachePolicy="memory-disk"
       transition={durations.short}
       onError={() => setFailedAttemptKey(attemptKey)}
-      style={[{ backgroundColor: colors.surfaceVariant }, style]}
+      style={[styles.image, style]}
       {...props}
     />
   );
 }
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    image: { backgroundColor: colors.surfaceVariant },
+    placeholder: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.surfaceVariant,
+    },
+  });
