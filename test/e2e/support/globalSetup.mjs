@@ -1,11 +1,10 @@
 // Builds what the Chromium tests share. Each step is skipped when its variable names a result.
-import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
-import express from 'express';
 import { ensureDemoData } from '../../../dev/launcher/demoData.mjs';
 import { BUILD_DIRECTORY } from '../../../dev/launcher/paths.mjs';
 import { exportPreview } from '../../../dev/launcher/previewExport.mjs';
+import { startPreviewServer } from '../../../dev/launcher/previewServer.mjs';
 import { buildServer } from '../../../dev/launcher/server.mjs';
 import { startTileServer } from '../../../dev/tileServer/index.mjs';
 
@@ -22,18 +21,14 @@ export default async function prepareTestRun() {
   env.E2E_DEMO_DIRECTORY ??= await seedDemoData(env.E2E_SERVER_EXECUTABLE);
   env.E2E_PREVIEW_DIRECTORY ??= exportPreview(path.join(BUILD_DIRECTORY, 'preview'));
 
-  const root = env.E2E_PREVIEW_DIRECTORY;
-  const previewServer = express()
-    .use(express.static(root), (_request, response) => response.sendFile('index.html', { root }))
-    .listen(0, '127.0.0.1');
-  await once(previewServer, 'listening');
-  env.E2E_PREVIEW_URL = `http://127.0.0.1:${previewServer.address().port}`;
+  const previewServer = await startPreviewServer(env.E2E_PREVIEW_DIRECTORY);
+  env.E2E_PREVIEW_URL = previewServer.url;
 
   const tileServer = await startTileServer();
   env.E2E_TILE_SERVER_URL = tileServer.url;
 
   return () => {
-    previewServer.close();
+    previewServer.stop();
     tileServer.stop();
   };
 }
