@@ -20,17 +20,19 @@ export function VersionCard({ questionnaire, isActivating, onActivate, onPreview
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <View style={styles.flexible}>
-          <Text role="heading" variant="heading">
+      <View>
+        <Row>
+          <Text role="heading" variant="heading" style={styles.flexible}>
             {title}
           </Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {joinDetails(date, t('questionnaire.questionCount', { count: questions.length }))}
-          </Text>
-        </View>
-        {active && <Badge tone="success" icon="check" label={t('questionnaire.versions.active')} />}
-      </Row>
+          {active && (
+            <Badge tone="success" icon="check" label={t('questionnaire.versions.active')} />
+          )}
+        </Row>
+        <Text variant="bodySmall" color="textSecondary">
+          {joinDetails(date, t('questionnaire.questionCount', { count: questions.length }))}
+        </Text>
+      </View>
       {questions.map(({ id, type, prompt }) => (
         <Row key={id} style={styles.question}>
           <Icon name={QUESTION_TYPES[type].icon} size={18} color="textSecondary" />
