@@ -1,11 +1,12 @@
 //! Joins the features' routes and wraps them in the shared middleware.
 
 use axum::Router;
-use axum::http::header;
+use axum::http::{HeaderValue, header};
 use axum::middleware::{from_fn, from_fn_with_state, map_request};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
 use tower_http::cors::{AllowOrigin, Any, CorsLayer};
+use tower_http::set_header::SetResponseHeaderLayer;
 use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
@@ -51,6 +52,11 @@ pub fn apply_middleware(routes: Router<SharedState>, state: SharedState) -> Rout
     routes
         .fallback(async || ApiError::NotFound)
         .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        // Without this header, a phone's HTTP cache keeps private responses on disk after sign-out.
+        .layer(SetResponseHeaderLayer::if_not_present(
+            header::CACHE_CONTROL,
+            HeaderValue::from_static("no-store"),
+        ))
         .layer(CompressionLayer::new())
         .layer(map_request(normalize_accept_encoding))
         .layer(from_fn_with_state(state.clone(), limit_upload_memory))

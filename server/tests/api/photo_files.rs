@@ -161,7 +161,7 @@ async fn unknown_photo_or_size_is_not_found() {
     for (id, size) in [(Uuid::new_v4().to_string(), "small"), (id, "original")] {
         let response = get_file(&app, &id, size).await;
         response.assert_problem(404, "not_found");
-        assert_eq!(response.maybe_header(CACHE_CONTROL), None);
+        response.assert_header(CACHE_CONTROL, "no-store");
     }
 }
 

@@ -1,8 +1,11 @@
 use axum::http::StatusCode;
-use axum::http::header::{ACCEPT_ENCODING, CONTENT_ENCODING, ETAG, IF_NONE_MATCH, VARY};
+use axum::http::header::{
+    ACCEPT_ENCODING, CACHE_CONTROL, CONTENT_ENCODING, ETAG, IF_NONE_MATCH, VARY,
+};
+use piyola_server::entities::user::Role;
 use serde_json::json;
 
-use crate::support::{ProblemAssertions, TestApp, TestRestaurant, read_json};
+use crate::support::{PASSWORD, ProblemAssertions, TestApp, TestRestaurant, read_json};
 
 fn list_cached_paths(restaurant: &TestRestaurant) -> [String; 4] {
     let id = &restaurant.id;
@@ -135,4 +138,33 @@ async fn each_client_gets_an_encoding_that_it_accepts() {
     );
     assert!(compressed.as_bytes().len() < plain.as_bytes().len());
     plain.assert_json_contains(&json!({ "name": "Chinor" }));
+}
+
+#[tokio::test]
+async fn public_response_may_be_stored_for_revalidation() {
+    let app = TestApp::new().await;
+
+    let response = app.diner.get("/restaurants").await;
+
+    response.assert_header(CACHE_CONTROL, "no-cache");
+}
+
+#[tokio::test]
+async fn manager_response_must_not_be_stored() {
+    let app = TestApp::new().await;
+    let manager = app.create_user(Role::Manager).await;
+
+    let response = manager.client.get("/manager/restaurants").await;
+
+    response.assert_header(CACHE_CONTROL, "no-store");
+}
+
+#[tokio::test]
+async fn session_token_must_not_be_stored() {
+    let app = TestApp::new().await;
+    let manager = app.create_user(Role::Manager).await;
+
+    let response = app.post_login(&manager.email, PASSWORD).await;
+
+    response.assert_header(CACHE_CONTROL, "no-store");
 }
