@@ -8,6 +8,7 @@ import { createTaskQueue } from '../utils/tasks';
  * @property {import('../services/api/schema').components['schemas']['ReviewRequest']} payload
  * @property {string} restaurantName
  * @property {object | null} questionnaire The answered version, so that editing needs no cache.
+ * @property {boolean} isPrivateEdit An edit changed at most the answers and the table.
  * @property {number} attempts The failures of the current round.
  * @property {string | null} lastError The code of the latest failure.
  */
@@ -74,7 +75,7 @@ export function createReviewQueueStore({ adapters, durableStore }) {
        * Adds a review, or replaces the one with the same `id`. Rejects with the code
        * `storage_full`, or `duplicate_review` when the restaurant has another pending review.
        */
-      saveReview: ({ restaurantName, questionnaire, ...review }) =>
+      saveReview: ({ restaurantName, questionnaire, isPrivateEdit, ...review }) =>
         commitChange((queue) => {
           const pendingReviews = excludeReview(queue, review.id);
           if (findPendingReview({ pendingReviews }, review.restaurantId)) {
@@ -86,6 +87,7 @@ export function createReviewQueueStore({ adapters, durableStore }) {
             payload: { ...review, questionnaireId: questionnaire?.id ?? null, deviceUid },
             restaurantName,
             questionnaire,
+            isPrivateEdit,
             attempts: 0,
             lastError: null,
           };
@@ -113,7 +115,8 @@ export function createReviewQueueStore({ adapters, durableStore }) {
           lastReviewTimes: { ...queue.lastReviewTimes, [restaurantId]: createdAt },
         })),
 
-      recordRefused: (localId) => recordResult((queue) => ({ pendingReviews: excludeReview(queue, localId) })),
+      recordRefused: (localId) =>
+        recordResult((queue) => ({ pendingReviews: excludeReview(queue, localId) })),
     };
   });
 }

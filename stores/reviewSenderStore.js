@@ -5,6 +5,10 @@ import { combineCleanups } from '../utils/tasks';
 import { createTranslator } from '../utils/translation';
 import { subscribeToReconnect } from './connectionStore';
 
+/** Compares the fields that the server's response repeats. It has no answers and no table. */
+const hasSamePublicFields = (first, second) =>
+  first.stars === second.stars && first.comment === second.comment;
+
 /**
  * Sends the reviews of reviewQueueStore. Every attempt of a review, edited or not, carries the same
  * id, so the server stores it once however often it arrives.
@@ -16,6 +20,8 @@ export function createReviewSenderStore(runtime) {
   const retryCancellers = new Map();
   /** The review in the open form. Only the form sends it. */
   let lockedId = null;
+  /** The queued payload at the time that the form opened; `undefined` for a new review. */
+  let uneditedPayload;
   let isAttemptDeferred = false;
 
   const findReview = (localId) =>
@@ -38,7 +44,7 @@ export function createReviewSenderStore(runtime) {
   }
 
   /** Resolves to `{error}` or `{outcome}`. `sentEarlier`: the version before an edit had arrived. */
-  async function runAttempt({ localId, payload }) {
+  async function runAttempt({ localId, payload, isPrivateEdit }) {
     let review;
     try {
       review = await createReview(client, payload);
@@ -49,7 +55,7 @@ export function createReviewSenderStore(runtime) {
     }
     await getQueue().recordSent(payload, review.createdAt);
     restaurantStore.getState().refreshRestaurant(payload.restaurantId);
-    const isSameVersion = review.stars === payload.stars && review.comment === payload.comment;
+    const isSameVersion = isPrivateEdit ? review.isCreated : hasSamePublicFields(review, payload);
     return { outcome: isSameVersion ? 'sent' : 'sentEarlier' };
   }
 
@@ -82,6 +88,7 @@ export function createReviewSenderStore(runtime) {
     /** Defers background attempts while a form shows the review. Returns the unlock function. */
     lockReview(localId) {
       lockedId = localId;
+      uneditedPayload = findReview(localId)?.payload;
       isAttemptDeferred = false;
       return () => {
         lockedId = null;
@@ -96,7 +103,8 @@ export function createReviewSenderStore(runtime) {
     async submitReview(draft) {
       await runningAttempts.get(draft.id);
       const isEdit = Boolean(findReview(draft.id));
-      await getQueue().saveReview(draft);
+      const isPrivateEdit = Boolean(uneditedPayload) && hasSamePublicFields(uneditedPayload, draft);
+      await getQueue().saveReview({ ...draft, isPrivateEdit });
       if (!isEdit) tableStore.getState().forgetTable(draft.restaurantId);
 
       const attempt = sendReview(draft.id);

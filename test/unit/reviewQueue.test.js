@@ -185,6 +185,19 @@ describe('editing', () => {
 
     expect(harness.getSender().outcome).toBe('sentEarlier');
   });
+
+  test.each([
+    [201, 'sent'],
+    [200, 'sentEarlier'],
+  ])('an edit of only the answers with status %i has the outcome %s', async (status, outcome) => {
+    const draft = await queueReview({ answers: { hot: true } });
+    const { id, stars, comment } = draft;
+    harness.post.mockResolvedValue({ status, data: { id, stars, comment } });
+
+    await harness.submit({ ...draft, answers: { hot: false } });
+
+    expect(harness.getSender().outcome).toBe(outcome);
+  });
 });
 
 describe('a kill', () => {
