@@ -4,6 +4,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { getMenuKey } from '../../hooks/useManagerMenu';
 import { useToast } from '../../hooks/useToast';
 import * as api from '../../services/api/menus';
+import { createMenuEntryCreator } from '../../services/menuEntryCreator';
 import { removeEntry, upsertEntry } from '../../utils/listEditing';
 import {
   appendItem,
@@ -54,6 +55,8 @@ export function useMenuActions(restaurantId) {
   const saveChange = useMenuMutation(restaurantId);
 
   return useMemo(() => {
+    const entryCreator = createMenuEntryCreator(client, restaurantId);
+
     function saveOrder(applyChange) {
       const sendRequest = (menu) => api.updateMenuOrder(client, restaurantId, applyChange(menu));
       saveChange({ sendRequest, applyChange, isOptimistic: true }).catch((error) =>
@@ -65,7 +68,7 @@ export function useMenuActions(restaurantId) {
     return {
       createSection: (title) =>
         saveChange({
-          sendRequest: () => api.createSection(client, restaurantId, title),
+          sendRequest: (menu) => entryCreator.createSection(title, menu),
           applyChange: upsertEntry,
         }),
       renameSection: (sectionId, title) =>
@@ -81,7 +84,7 @@ export function useMenuActions(restaurantId) {
         }),
       createItem: (sectionId, fields) =>
         saveChange({
-          sendRequest: () => api.createItem(client, sectionId, fields),
+          sendRequest: (menu) => entryCreator.createItem(sectionId, fields, menu),
           applyChange: (menu, item) => appendItem(menu, sectionId, item),
         }),
       updateItem: (itemId, fields) =>

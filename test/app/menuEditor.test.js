@@ -96,6 +96,21 @@ describe('sections', () => {
     expect(screen.getByLabelText('Section name')).toHaveDisplayValue('Salatlar');
   });
 
+  test('adding a section again after a lost response stores it once', async () => {
+    const { restaurant, server, path } = await launchMenuEditor();
+    const endFault = server.dropResponses(`POST ${path}/sections`);
+    await pressButton('Add section');
+    await fillField('Section name', 'Salatlar');
+    await pressDialogButton('Add');
+    await screen.findByText(/The server cannot be reached/);
+    endFault();
+
+    await pressDialogButton('Add');
+
+    await waitFor(() => expect(screen.queryByLabelText('Section name')).not.toBeOnTheScreen());
+    expect(restaurant.menu.map(({ title }) => title)).toEqual(['Osh', 'Choy', 'Salatlar']);
+  });
+
   test('a renamed section shows its new name', async () => {
     await launchMenuEditor();
 

@@ -71,6 +71,34 @@ test('a failed save keeps the input and shows the cause', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Qora choy');
 });
 
+test('saving again after a lost response stores one item, with the latest input', async () => {
+  const { server, section } = await launchNewItem();
+  const endFault = server.dropResponses(`POST /manager/sections/${section.id}/items`);
+  await pressButton('Save');
+  await screen.findByText(/The server cannot be reached/);
+  endFault();
+  await fillField('Price', '7000');
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved: Qora choy');
+  expect(section.items.map((item) => item.priceUzs)).toEqual([5000, 7000]);
+});
+
+test('saving again after a failure keeps an older item of the same name', async () => {
+  const { server, section } = await launchNewItem();
+  await fillField('Name', 'Koʻk choy');
+  const endFault = server.dropRequests();
+  await pressButton('Save');
+  await screen.findByText(/The server cannot be reached/);
+  endFault();
+
+  await pressButton('Save');
+
+  await screen.findByText('Saved: Koʻk choy');
+  expect(section.items.map((item) => item.priceUzs)).toEqual([5000, 6000]);
+});
+
 test('the form can be saved after an expired session is renewed', async () => {
   const { server } = await launchNewItem();
   server.database.usersByToken.clear();
