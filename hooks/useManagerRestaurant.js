@@ -22,7 +22,7 @@ export function useManagerRestaurant(restaurantId) {
 
 /** Returns `cacheRestaurant(restaurant)`, which shows the response of a save on every screen. */
 export function useRestaurantCache() {
-  const { queryClient } = useRuntime();
+  const { catalogStore, queryClient } = useRuntime();
 
   return function cacheRestaurant(restaurant) {
     queryClient.setQueryData(getProfileKey(restaurant.id), (cached) => cached && restaurant);
@@ -31,5 +31,6 @@ export function useRestaurantCache() {
     );
     // Replaces a list request that started before the save.
     queryClient.invalidateQueries({ queryKey: RESTAURANT_LIST_KEY });
+    catalogStore.getState().syncCatalog();
   };
 }

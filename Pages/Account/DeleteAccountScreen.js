@@ -13,13 +13,14 @@ import { PasswordField } from './PasswordField';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const { client } = useRuntime();
+  const { catalogStore, client } = useRuntime();
   const { showToast } = useToast();
   const { user, endSession } = useSessionStore();
 
   const form = useForm({ defaultValues: { password: '' } });
   const submitForm = useFormSubmit(form, async ({ password }) => {
     await deleteAccount(client, password);
+    catalogStore.getState().syncCatalog();
     showToast(t('account.deletion.done'));
     await endSession();
   });

@@ -39,7 +39,7 @@ export function useCuratorRestaurant(restaurantId) {
 
 /** A mutation that shows `describeResult(decision)` and stays pending until the lists are current. */
 export function useDecisionMutation({ sendDecision, describeResult }) {
-  const { queryClient } = useRuntime();
+  const { catalogStore, queryClient } = useRuntime();
   const { showToast } = useToast();
   const refetchCuratorData = () => queryClient.invalidateQueries({ queryKey: CURATOR_KEY });
 
@@ -47,6 +47,7 @@ export function useDecisionMutation({ sendDecision, describeResult }) {
     mutationFn: sendDecision,
     onSuccess(_result, decision) {
       showToast(describeResult(decision));
+      catalogStore.getState().syncCatalog();
       return refetchCuratorData();
     },
     // After a 409 the data on screen is stale; after a lost response the decision may be stored.

@@ -14,7 +14,7 @@ import {
 
 export function useDashboard() {
   const { t } = useTranslation();
-  const { client, queryClient } = useRuntime();
+  const { catalogStore, client, queryClient } = useRuntime();
   const { showToast, showError } = useToast();
   const requestConfirmation = useConfirmation();
   const cacheRestaurant = useRestaurantCache();
@@ -53,6 +53,7 @@ export function useDashboard() {
       queryClient.setQueryData(RESTAURANT_LIST_KEY, (restaurants) =>
         restaurants?.filter(({ id }) => id !== restaurant.id),
       );
+      catalogStore.getState().syncCatalog();
       showToast(t('dashboard.deletion.done'));
     },
     onError: handleFailure,

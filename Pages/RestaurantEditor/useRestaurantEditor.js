@@ -87,6 +87,8 @@ export function useRestaurantEditor(restaurant, initialStep) {
 
     try {
       const savedRestaurant = await saveProfile(profile);
+      // The input is stored even if the submission fails.
+      form.resetDefaultValues(values);
       if (shouldSubmit) await submitForApproval(savedRestaurant);
     } catch (error) {
       openInvalidStep(error.fieldErrors.map(({ field }) => field));

@@ -4,6 +4,7 @@ import { buildItem, buildSection } from '../../dev/fakeServer/builders';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/useDebouncedText';
 import {
   fillField,
+  openTab,
   pressButton,
   pressControl,
   pressDialogButton,
@@ -61,6 +62,18 @@ describe('pending restaurants', () => {
 
     expect(await screen.findByText('No restaurants are waiting')).toBeOnTheScreen();
     expect(restaurant.status).toBe('approved');
+  });
+
+  test('an approved restaurant is in the Places list without a refresh', async () => {
+    const { openScreen } = await prepareQueue();
+    await openScreen();
+    await pressButton('Approve: Anhor');
+    await screen.findByText('No restaurants are waiting');
+
+    await pressButton('Back');
+    await openTab('Places');
+
+    expect(await screen.findByRole('button', { name: /^Anhor/ })).toBeOnTheScreen();
   });
 
   test('approving a stale revision opens the current preview and says why', async () => {

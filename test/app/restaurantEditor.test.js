@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getMapProps, pressMap } from '../fakes/MapView';
 import {
   fillField,
+  openTab,
   pressButton,
   pressControl,
   pressDialogButton,
@@ -196,6 +197,19 @@ describe('submitting', () => {
     expect(server.findRequests(submitRoute)).toHaveLength(1);
   });
 
+  test('leaving after a failed submission of a saved draft asks nothing', async () => {
+    const { restaurant, server } = await openRestaurantEditor('Address', { status: 'draft' });
+    server.dropRequests(`POST /manager/restaurants/${restaurant.id}/submit`);
+    await fillField('District', 'Chilonzor');
+    await pressControl('tab', 'Photos');
+    await pressButton('Submit');
+    await findOfflineMessage();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'New restaurant' })).toBeVisible();
+  });
+
   test('a rejected restaurant shows the reason in the editor', async () => {
     await openRestaurantEditor('Address', { status: 'rejected', rejectReason: 'Wrong street.' });
 
@@ -226,6 +240,17 @@ describe('an approved restaurant', () => {
     await screen.findByRole('button', { name: 'Save', busy: false });
     expect(screen.getByLabelText('Street and building')).toHaveDisplayValue('Navoiy 1');
     expect(server.findRequests(`PUT /manager/restaurants/${restaurant.id}`)).toEqual([]);
+  });
+
+  test('a saved change is in the Places list without a refresh', async () => {
+    await openRestaurantEditor('Address');
+    await fillField('District', 'Chilonzor');
+    await saveRestaurant();
+
+    await pressButton('Back');
+    await openTab('Places');
+
+    expect(await screen.findByText(/Chilonzor/)).toBeOnTheScreen();
   });
 
   test('spaces around the name cause no warning', async () => {
