@@ -1,19 +1,10 @@
 import { format } from 'node:util';
 import { timeoutManager } from '@tanstack/react-query';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // A query's five-minute garbage collection timer must not keep a Jest worker alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
-
-// A request that ends after its test schedules a five-minute cache timer, which would keep Jest alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   clearTimeout,
