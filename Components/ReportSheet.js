@@ -1,8 +1,8 @@
-import { ActionSheet } from './ActionSheet';
 import { useRuntime } from '../context/RuntimeContext';
 import { useToast } from '../hooks/useToast';
 import { useTranslation } from '../hooks/useTranslation';
 import { reportReview } from '../services/api/reviewSubmission';
+import { ActionSheet } from './ActionSheet';
 
 /** Open while `reviewId` is set. */
 export function ReportSheet({ reviewId, onReported, onClose }) {

@@ -32,7 +32,9 @@ export function CuratorRestaurantCard({ restaurant, badges, children }) {
             style={styles.cover}
           />
           <View style={styles.texts}>
-            <Text variant="rowTitle">{restaurant.name}</Text>
+            <Text variant="rowTitle" numberOfLines={4}>
+              {restaurant.name}
+            </Text>
             <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
               {joinDetails(localize(category?.names), localize(city?.names), restaurant.address)}
             </Text>

@@ -46,14 +46,17 @@ export function CuratorRestaurantScreen({ route }) {
       {tab !== 'reviews' && <OfflineBanner fetchedAt={dataUpdatedAt} />}
       {tab === 'profile' && <ProfilePreview restaurant={restaurant} />}
       {tab === 'menu' && <MenuPreview menu={restaurant.menu} />}
-      {tab === 'reviews' ? (
+      {tab === 'reviews' && (
         <ModeratedReviewList
           list={reviewList}
           emptyState={<EmptyState title={t('reviews.empty.title')} />}
         />
-      ) : (
-        <DecisionBar restaurant={restaurant} staleRevision={staleRevision} />
       )}
+      <DecisionBar
+        restaurant={restaurant}
+        staleRevision={staleRevision}
+        isHidden={tab === 'reviews'}
+      />
     </Screen>
   );
 }

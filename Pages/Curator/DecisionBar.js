@@ -6,8 +6,11 @@ import { DecisionButton } from './DecisionButton';
 import { ReasonDialog } from './ReasonDialog';
 import { useRestaurantModeration } from './useRestaurantModeration';
 
-/** The decisions that the restaurant's status allows. Approving and rejecting close the preview. */
-export function DecisionBar({ restaurant, staleRevision }) {
+/**
+ * The decisions that the restaurant's status allows. Approving and rejecting close the preview.
+ * It stays mounted while `isHidden`, to notice an edit made in the meantime.
+ */
+export function DecisionBar({ restaurant, staleRevision, isHidden }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [firstSeenRevision] = useState(staleRevision ?? restaurant.revision);
@@ -45,7 +48,7 @@ export function DecisionBar({ restaurant, staleRevision }) {
 
   return (
     <>
-      {barProps && <BottomBar {...barProps} />}
+      {barProps && !isHidden && <BottomBar {...barProps} />}
       <ReasonDialog moderation={moderation} />
     </>
   );

@@ -10,6 +10,7 @@ import { Notice } from '../../Components/Notice';
 import { OfflineBanner } from '../../Components/OfflineBanner';
 import { PendingReviewCard } from '../../Components/PendingReviewCard';
 import { RatingSummary } from '../../Components/RatingSummary';
+import { ReportSheet } from '../../Components/ReportSheet';
 import { ReviewCard } from '../../Components/ReviewCard';
 import { Screen } from '../../Components/Screen';
 import { TopBar } from '../../Components/TopBar';
@@ -20,7 +21,6 @@ import { useReviewQueueStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { findPendingReview } from '../../stores/reviewQueueStore';
 import { describeError } from '../../utils/errorMessages';
-import { ReportSheet } from '../../Components/ReportSheet';
 import { useOpenRestaurant } from './RestaurantContext';
 import { useOpenRateScreen } from './useOpenRateScreen';
 

@@ -40,7 +40,7 @@
     print-color-adjust: exact;
     -webkit-text-size-adjust: none;
   }
-  /* WebKit prints a CSS millimetre about 7% too large. This grid fits on A4 even then. */
+  /* The grid still fits on A4 if a print engine enlarges it by 7%. */
   .page {
     display: grid;
     grid-template-columns: 90mm 90mm;
@@ -67,7 +67,8 @@
     display: grid;
     place-items: center;
     width: 100%;
-    min-height: 21mm;
+    flex: none;
+    min-height: 22mm;
     padding: 2mm 5mm;
     color: var(--on-primary);
     background: var(--primary);
@@ -88,8 +89,8 @@
   /* Includes the quiet zone of four modules that scanners need. */
   .code svg {
     display: block;
-    width: 68mm;
-    height: 68mm;
+    width: 66mm;
+    height: 66mm;
   }
   h2 {
     display: grid;

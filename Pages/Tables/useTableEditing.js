@@ -4,7 +4,7 @@ import { getTablesKey } from '../../hooks/useManagerTables';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createTables, deleteTable, updateTable } from '../../services/api/tables';
-import { upsertEntry } from '../../utils/listEditing';
+import { removeEntry, upsertEntry } from '../../utils/listEditing';
 
 /** `addTables` and `renameTable` reject on failure, so that their forms can show the cause. */
 export function useTableEditing(restaurantId) {
@@ -42,7 +42,7 @@ export function useTableEditing(restaurantId) {
     });
     if (!isConfirmed) return;
 
-    const removeTable = (tables) => tables.filter(({ id }) => id !== table.id);
+    const removeTable = (tables) => removeEntry(tables, table.id);
     await applyChange(deleteTable(client, table.id), removeTable).then(
       () => showToast(t('tables.deletion.done')),
       showError,

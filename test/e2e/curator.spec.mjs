@@ -10,6 +10,18 @@ async function openReviews(page, t, name) {
   await openRestaurantTab(page, t, 'reviews');
 }
 
+async function postReportedReview(backend, restaurant, comment) {
+  const review = await postReview(backend, restaurant, { stars: 1, comment });
+  await backend.diner.post(`/reviews/${review.id}/report`);
+  return review;
+}
+
+async function hideReview(page, t, comment) {
+  const card = page.getByText(comment, { exact: true }).locator('..');
+  await clickButton(card, t('curator.actions.hide'));
+  await expect(page.getByText(t('curator.reviewDone.hide'))).toBeVisible();
+}
+
 test('acceptance check 11: a hidden 1-star review leaves Reviews and the average', async ({
   backend,
   openApp,
@@ -18,8 +30,7 @@ test('acceptance check 11: a hidden 1-star review leaves Reviews and the average
 }) => {
   const restaurant = await createApprovedRestaurant(backend, 'Zarafshon');
   await postReview(backend, restaurant, { stars: 5, comment: 'Excellent somsa' });
-  const review = await postReview(backend, restaurant, { stars: 1, comment: 'Buy followers here' });
-  await backend.diner.post(`/reviews/${review.id}/report`);
+  const review = await postReportedReview(backend, restaurant, 'Buy followers here');
   await openApp({ loginName: 'curator' });
   await openReviews(page, t, restaurant.name);
   await expect(page.getByText(review.comment)).toBeVisible();
@@ -28,12 +39,7 @@ test('acceptance check 11: a hidden 1-star review leaves Reviews and the average
   await page.reload();
   await openSignedInArea(page, t, 'curator');
   await openCuratorTab(page, t, 'reports');
-  await page
-    .getByText(review.comment)
-    .locator('..')
-    .getByRole('button', { name: t('curator.actions.hide') })
-    .click();
-  await expect(page.getByText(t('curator.reviewDone.hide'))).toBeVisible();
+  await hideReview(page, t, review.comment);
 
   await page.reload();
   await openReviews(page, t, restaurant.name);
@@ -67,4 +73,35 @@ test('the reason for a rejection reaches the manager', async ({ backend, openApp
     status: 'rejected',
     rejectReason: 'Wrong pin',
   });
+});
+
+test('the oldest of 200 reports is reached by scrolling and can be decided', async ({
+  backend,
+  openApp,
+  page,
+  t,
+}) => {
+  const restaurant = await createApprovedRestaurant(backend, 'Zarafshon');
+  for (let index = 0; index < 200; index += 1) {
+    await postReportedReview(backend, restaurant, `Spam ${index}`);
+  }
+  await openApp({ loginName: 'curator' });
+  await openSignedInArea(page, t, 'curator');
+  await openCuratorTab(page, t, 'reports');
+  const oldestComment = page.getByText('Spam 0', { exact: true });
+
+  await page.getByText('Spam 199').hover();
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 10_000);
+        return oldestComment.isVisible();
+      },
+      { timeout: 60_000 },
+    )
+    .toBe(true);
+  await hideReview(page, t, 'Spam 0');
+
+  await expect(oldestComment).toBeHidden();
+  await expect(page.getByText('Spam 1', { exact: true })).toBeVisible();
 });

@@ -21,6 +21,9 @@ test('feedback inbox', async ({ backend, captureScreen, openApp, page, t }) => {
   await captureScreen('feedback-questions');
   await allTablesChip.evaluate((chip) => chip.scrollIntoView());
   await captureScreen('feedback-reviews');
+  await page.getByRole('radio', { name: 'T2', exact: true }).click();
+  await expect(page.getByTestId('inbox-review').first()).toContainText('T2');
+  await captureScreen('feedback-table');
   await captureOfflineState({ backend, captureScreen, page, t }, 'feedback');
 
   await page.unrouteAll();

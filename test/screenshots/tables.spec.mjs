@@ -1,5 +1,5 @@
 import { clickButton, openRestaurantTile, openSignedInArea } from '../e2e/support/signedInArea.mjs';
-import { addTable, fillRange } from '../e2e/support/tableSteps.mjs';
+import { addTable, fillRange, openPrintSheet } from '../e2e/support/tableSteps.mjs';
 import { EXTREME_NAME } from './extremeRestaurant.mjs';
 import { expect, test } from './fixtures.mjs';
 import { captureLoadStates, captureOfflineState } from './loadStates.mjs';
@@ -45,4 +45,15 @@ test('tables of a new restaurant', async ({ backend, captureScreen, openApp, pag
   await captureScreen('tables-extreme');
   await page.mouse.wheel(0, 2000);
   await captureScreen('tables-extreme-grid');
+});
+
+test('print sheet', async ({ backend, captureScreen, openApp, page, t }) => {
+  await openApp({ loginName: 'manager' });
+  await openSignedInArea(page, t);
+  await openRestaurantTile(page, t, backend.demoTables[0].restaurantName, 'tables');
+  const sheet = await openPrintSheet(page, t);
+
+  await page.setViewportSize(sheet.viewportSize());
+  await page.setContent(await sheet.content());
+  await captureScreen('tables-print-sheet');
 });
