@@ -57,7 +57,7 @@ function buildCommentPools(random, { menu }) {
   };
 }
 
-function buildAnswers(random, questions, stars) {
+export function buildAnswers(random, questions, stars) {
   const ratingCondition = stars >= 4 ? 'highRating' : 'lowRating';
   const answerGenerators = {
     stars: () => Math.min(5, Math.max(1, stars + random.pickItem([-1, 0, 0, 1]))),
