@@ -9,7 +9,7 @@ import { renderPrintSheet } from './printSheet';
 export function useCardPrinting(restaurantName) {
   const { t } = useTranslation();
   const { printer } = useAdapters();
-  const { showToast } = useToast();
+  const { showError } = useToast();
 
   const { mutate, isPending, variables } = useMutation({
     async mutationFn({ output, tables }) {
@@ -22,7 +22,7 @@ export function useCardPrinting(restaurantName) {
         fileName: buildFileName(`${subject} - ${restaurantName}`, 'pdf'),
       });
     },
-    onError: (_error, { output }) => showToast(t(`tables.outputFailed.${output}`)),
+    onError: (_error, { output }) => showError({ code: `${output}_failed` }),
   });
 
   function startOutput(output, tables) {
