@@ -15,7 +15,7 @@ export function BrandHeader({ title, hasBackButton = false, actions, children })
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <FocusedStatusBar isOverDarkGround />
+      <FocusedStatusBar hasDarkBackground />
       <StarPattern />
       {hasBackButton && (
         <Row justify="space-between" style={styles.buttons}>

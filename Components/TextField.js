@@ -20,7 +20,6 @@ export function TextField({
   onFocus,
   onBlur,
   style,
-  boxStyle,
   ...inputProps
 }) {
   const { t } = useTranslation();
@@ -38,9 +37,7 @@ export function TextField({
           )}
         </Text>
       )}
-      <View
-        style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid, boxStyle]}
-      >
+      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
         {leading}
         <TextInput
           aria-label={label}

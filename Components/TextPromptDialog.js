@@ -1,10 +1,6 @@
 import { useForm } from 'react-hook-form';
-import { useDiscardConfirmation } from '../hooks/useDiscardGuard';
 import { useFormSubmit } from '../hooks/useFormSubmit';
-import { useTranslation } from '../hooks/useTranslation';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { FieldError } from './FieldError';
+import { FormDialog } from './FormDialog';
 import { FormTextField } from './FormTextField';
 
 /**
@@ -19,22 +15,21 @@ export function TextPromptDialog({
   onClose,
   ...fieldProps
 }) {
-  const { t } = useTranslation();
-  const confirmDiscard = useDiscardConfirmation();
   const form = useForm({ defaultValues: { text: initialText } });
-  const { errors, isDirty, isSubmitting } = form.formState;
 
   const submitForm = useFormSubmit(form, async ({ text }) => {
     await onSubmit(text.trim());
     onClose();
   });
 
-  async function dismissDialog() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Dialog title={title} isOpen onClose={dismissDialog}>
+    <FormDialog
+      title={title}
+      control={form.control}
+      submitLabel={submitLabel}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
       <FormTextField
         control={form.control}
         name="text"
@@ -42,9 +37,6 @@ export function TextPromptDialog({
         onSubmitEditing={submitForm}
         {...fieldProps}
       />
-      <FieldError message={errors.root?.message} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-      <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -7,16 +7,16 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** The header of an inner screen: a back button, a centred title and icon `actions`. */
-export function TopBar({ title, isModal, onBack, actions }) {
+export function TopBar({ title, isModal, actions }) {
   const { isDark } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
-      <FocusedStatusBar isOverDarkGround={isDark} />
+      <FocusedStatusBar hasDarkBackground={isDark} />
       <Row gap="xs" style={styles.row}>
-        <BackButton isModal={isModal} onPress={onBack} />
+        <BackButton isModal={isModal} />
         <Text
           role="heading"
           variant="heading"

@@ -1,10 +1,8 @@
 import { useMutationState, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { getMenuKey } from '../constants/queryKeys';
 import { useRuntime } from '../context/RuntimeContext';
 import { getMenu } from '../services/api/menus';
-
-/** The key of a restaurant's menu query, and of the mutations that change that menu. */
-export const getMenuKey = (restaurantId) => ['manager', 'restaurants', restaurantId, 'menu'];
 
 /**
  * Returns the `query` of the stored menu, and `menu`, which also holds the optimistic changes that

@@ -1,11 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { getProfileKey, RESTAURANT_LIST_KEY } from '../constants/queryKeys';
 import { useRuntime } from '../context/RuntimeContext';
 import { getManagerRestaurant } from '../services/api/managerRestaurants';
 import { upsertEntry } from '../utils/listEditing';
-
-export const RESTAURANT_LIST_KEY = ['manager', 'restaurants', 'list'];
-
-const getProfileKey = (restaurantId) => ['manager', 'restaurants', restaurantId, 'profile'];
 
 /** Queries one restaurant of the signed-in manager, starting from the dashboard's copy. */
 export function useManagerRestaurant(restaurantId) {
@@ -21,7 +18,7 @@ export function useManagerRestaurant(restaurantId) {
 }
 
 /** Returns `cacheRestaurant(restaurant)`, which shows the response of a save on every screen. */
-export function useRestaurantCache() {
+export function useManagerRestaurantCache() {
   const { catalogStore, queryClient } = useRuntime();
 
   return function cacheRestaurant(restaurant) {

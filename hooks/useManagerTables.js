@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { getTablesKey } from '../constants/queryKeys';
 import { useRuntime } from '../context/RuntimeContext';
 import { listTables } from '../services/api/tables';
-
-export const getTablesKey = (restaurantId) => ['manager', 'restaurants', restaurantId, 'tables'];
 
 /** Queries a restaurant's tables, in creation order. */
 export function useManagerTables(restaurantId) {

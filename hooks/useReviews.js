@@ -33,7 +33,6 @@ export function useReviews(restaurantId) {
     reviews,
     fetchedAt: (pages?.[0] ?? cachedPage)?.fetchedAt ?? null,
     error: cacheQuery.isPending ? null : serverQuery.error,
-    refresh: () => serverQuery.refetch(),
     hasMore: serverQuery.hasNextPage,
     isLoadingMore: serverQuery.isFetchingNextPage,
     loadMore() {

@@ -1,7 +1,7 @@
 import { createTaskQueue } from '../utils/tasks';
 import { createStoredValue } from './storedValue';
 
-export const CACHE_BUDGET_BYTES = 32 * 1024 * 1024;
+const CACHE_BUDGET_BYTES = 32 * 1024 * 1024;
 /** Android accepts a larger value but cannot read it back. */
 const VALUE_MAX_BYTES = 2_000_000;
 const KEY_PREFIX = 'cache:';

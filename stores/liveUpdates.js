@@ -1,3 +1,4 @@
+import { CURATOR_KEY, MANAGER_KEY } from '../constants/queryKeys';
 import { createEventSocket } from '../services/eventSocket';
 import { combineCleanups } from '../utils/tasks';
 
@@ -9,9 +10,8 @@ export function startLiveUpdates(runtime) {
     runtime;
   const { refreshRestaurant, refreshWatchedRestaurants } = restaurantStore.getState();
 
-  const invalidateManagerQueries = () =>
-    queryClient.invalidateQueries({ queryKey: ['manager', 'restaurants'] });
-  const invalidateCuratorQueries = () => queryClient.invalidateQueries({ queryKey: ['curator'] });
+  const invalidateManagerQueries = () => queryClient.invalidateQueries({ queryKey: MANAGER_KEY });
+  const invalidateCuratorQueries = () => queryClient.invalidateQueries({ queryKey: CURATOR_KEY });
 
   const handlersByType = {
     restaurantChanged: ({ restaurantId }) => refreshRestaurant(restaurantId),

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand';
+import { CURATOR_KEY, MANAGER_KEY } from '../constants/queryKeys';
 import { revokeSession } from '../services/api/account';
 import { createStoredValue } from '../services/storedValue';
 
 /** Other routes get no token, so that a manager's own reviews and browsing stay anonymous. */
 const AUTHENTICATED_ROUTE = /^\/(manager\/|curator\/|account$|auth\/logout$)/;
 
-/** The first element of every query key whose data belongs to the signed-in user. */
-const PRIVATE_QUERY_SCOPES = ['manager', 'curator'];
+const PRIVATE_QUERY_KEYS = [MANAGER_KEY, CURATOR_KEY];
 
 export function createSessionStore({ adapters, client, confirmationStore, queryClient }) {
   const storedSession = createStoredValue(adapters.tokenStore, 'session');
@@ -42,7 +42,7 @@ export function createSessionStore({ adapters, client, confirmationStore, queryC
         confirmationStore.getState().submitAnswer(false);
       }
       set({ token, user, isExpired: false, signInPrompt: 'closed' });
-      PRIVATE_QUERY_SCOPES.forEach((scope) => queryClient.invalidateQueries({ queryKey: [scope] }));
+      PRIVATE_QUERY_KEYS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
     },
 
     async endSession() {
@@ -59,7 +59,7 @@ export function createSessionStore({ adapters, client, confirmationStore, queryC
   }));
 
   function removePrivateQueries() {
-    PRIVATE_QUERY_SCOPES.forEach((scope) => queryClient.removeQueries({ queryKey: [scope] }));
+    PRIVATE_QUERY_KEYS.forEach((queryKey) => queryClient.removeQueries({ queryKey }));
   }
 
   client.interceptors.request.use((request) => {

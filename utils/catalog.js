@@ -6,7 +6,7 @@ export function addSearchKey(summary) {
 }
 
 /** Orders restaurants by average, then by review count. Unrated ones come last. */
-export function compareByRating(first, second) {
+function compareByRating(first, second) {
   return (
     (second.ratingAvg ?? 0) - (first.ratingAvg ?? 0) ||
     second.ratingCount - first.ratingCount ||

@@ -52,7 +52,7 @@ export function formatPhone(phone) {
 }
 
 /** Names the day of `instant` in Tashkent, with the year when it differs from that of `now`. */
-export function formatDate(t, instant, now) {
+function formatDate(t, instant, now) {
   const { year, monthIndex, dayOfMonth } = getTashkentTime(instant);
   const key = year === getTashkentTime(now).year ? 'format.date' : 'format.dateWithYear';
   return t(key, { day: dayOfMonth, month: t(`format.months.${monthIndex}`), year });

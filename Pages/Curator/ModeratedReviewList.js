@@ -8,13 +8,14 @@ import { ReviewStatusBadge } from '../../Components/ReviewStatusBadge';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
+import { CURATOR_KEY } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useStyles } from '../../context/ThemeContext';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import { moderateReview } from '../../services/api/curator';
 import { DecisionButton } from './DecisionButton';
-import { CURATOR_KEY, useDecisionMutation } from './curatorQueries';
+import { useDecisionMutation } from './curatorQueries';
 
 const ACTIONS_BY_STATUS = { visible: ['hide'], reported: ['keep', 'hide'], hidden: ['restore'] };
 

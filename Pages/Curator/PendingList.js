@@ -5,11 +5,11 @@ import { EmptyState } from '../../Components/EmptyState';
 import { OfflineBanner } from '../../Components/OfflineBanner';
 import { PagedList } from '../../Components/PagedList';
 import { Row } from '../../Components/Row';
+import { CURATOR_KEY } from '../../constants/queryKeys';
 import { useTranslation } from '../../hooks/useTranslation';
 import { CuratorRestaurantCard } from './CuratorRestaurantCard';
 import { DecisionButton } from './DecisionButton';
 import { ReasonDialog } from './ReasonDialog';
-import { CURATOR_KEY } from './curatorQueries';
 import { useRestaurantModeration } from './useRestaurantModeration';
 
 export function PendingList({ list }) {

@@ -8,11 +8,12 @@ import { PagedList } from '../../Components/PagedList';
 import { RatingLabel } from '../../Components/RatingLabel';
 import { RestaurantStatusBadge } from '../../Components/RestaurantStatusBadge';
 import { SearchField } from '../../Components/SearchField';
+import { CURATOR_KEY } from '../../constants/queryKeys';
 import { useStyles } from '../../context/ThemeContext';
 import { useDebouncedText } from '../../hooks/useDebouncedText';
 import { useTranslation } from '../../hooks/useTranslation';
 import { CuratorRestaurantCard } from './CuratorRestaurantCard';
-import { CURATOR_KEY, useCuratorRestaurants } from './curatorQueries';
+import { useCuratorRestaurants } from './curatorQueries';
 
 const STATUS_FILTERS = [null, 'approved', 'hidden', 'rejected', 'draft'];
 

@@ -1,4 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { CURATOR_KEY } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useToast } from '../../hooks/useToast';
@@ -7,8 +8,6 @@ import {
   listCuratorRestaurants,
   listCuratorReviews,
 } from '../../services/api/curator';
-
-export const CURATOR_KEY = ['curator'];
 
 export function useCuratorRestaurants(filter) {
   const { client } = useRuntime();

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { RESTAURANT_LIST_KEY } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { RESTAURANT_LIST_KEY, useRestaurantCache } from '../../hooks/useManagerRestaurant';
+import { useManagerRestaurantCache } from '../../hooks/useManagerRestaurant';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import {
@@ -11,13 +12,14 @@ import {
   listManagerRestaurants,
   submitRestaurant,
 } from '../../services/api/managerRestaurants';
+import { removeEntry } from '../../utils/listEditing';
 
 export function useDashboard() {
   const { t } = useTranslation();
   const { catalogStore, client, queryClient } = useRuntime();
   const { showToast, showError } = useToast();
   const requestConfirmation = useConfirmation();
-  const cacheRestaurant = useRestaurantCache();
+  const cacheRestaurant = useManagerRestaurantCache();
 
   const query = useQuery({
     queryKey: RESTAURANT_LIST_KEY,
@@ -50,8 +52,9 @@ export function useDashboard() {
   const deletion = useMutation({
     mutationFn: (restaurant) => deleteRestaurant(client, restaurant.id),
     onSuccess(_result, restaurant) {
-      queryClient.setQueryData(RESTAURANT_LIST_KEY, (restaurants) =>
-        restaurants?.filter(({ id }) => id !== restaurant.id),
+      queryClient.setQueryData(
+        RESTAURANT_LIST_KEY,
+        (restaurants) => restaurants && removeEntry(restaurants, restaurant.id),
       );
       catalogStore.getState().syncCatalog();
       showToast(t('dashboard.deletion.done'));

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { getRestaurantKey } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useManagerRestaurant } from '../../hooks/useManagerRestaurant';
 import { useManagerTables } from '../../hooks/useManagerTables';
@@ -17,7 +18,7 @@ export function useInbox(restaurantId) {
   const { client, queryClient } = useRuntime();
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const { periodDays } = filter;
-  const restaurantKey = ['manager', 'restaurants', restaurantId];
+  const restaurantKey = getRestaurantKey(restaurantId);
   const updateFilter = (changes) => setFilter({ ...filter, ...changes });
 
   const { data: restaurant } = useManagerRestaurant(restaurantId);

@@ -35,7 +35,7 @@ export function MapScreen() {
 
   return (
     <Screen>
-      <FocusedStatusBar isOverDarkGround={isDark} />
+      <FocusedStatusBar hasDarkBackground={isDark} />
       <MapCanvas
         camera={camera}
         markers={markers}
@@ -43,7 +43,7 @@ export function MapScreen() {
         onMarkerPress={pressMarker}
         onPress={clearSelection}
       />
-      {/* The tiles have no dark style, so light status bar icons need their own ground. */}
+      {/* The tiles have no dark style, so light status bar icons need their own background. */}
       {isDark && (
         <LinearGradient
           colors={[colors.background, colors.transparent]}

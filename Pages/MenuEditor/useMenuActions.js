@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { getMenuKey } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
-import { getMenuKey } from '../../hooks/useManagerMenu';
 import { useToast } from '../../hooks/useToast';
 import * as api from '../../services/api/menus';
 import { createMenuEntryCreator } from '../../services/menuEntryCreator';

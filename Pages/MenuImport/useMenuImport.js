@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import limits from '../../constants/limits.json';
+import { getMenuKey } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
-import { getMenuKey } from '../../hooks/useManagerMenu';
 import { useToast } from '../../hooks/useToast';
 import { importMenu } from '../../services/api/menus';
 

@@ -26,7 +26,7 @@ export function OnboardingScreen() {
 
   return (
     <Screen background="primary">
-      <FocusedStatusBar isOverDarkGround />
+      <FocusedStatusBar hasDarkBackground />
       <StarPattern />
       <ScrollView
         bounces={false}

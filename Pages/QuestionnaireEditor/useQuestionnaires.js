@@ -1,5 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { getVersionsKey } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useQuestionnaireVersions } from '../../hooks/useQuestionnaireVersions';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import {
@@ -25,8 +27,8 @@ export function useQuestionnaires(restaurantId) {
   const { t } = useTranslation();
   const { client, queryClient } = useRuntime();
   const { showToast } = useToast();
-  const queryKey = ['manager', 'restaurants', restaurantId, 'questionnaires'];
-  const query = useQuery({ queryKey, queryFn: () => listQuestionnaires(client, restaurantId) });
+  const queryKey = getVersionsKey(restaurantId);
+  const query = useQuestionnaireVersions(restaurantId);
 
   /** Reusing an equal version keeps a repeated attempt from storing a copy. */
   async function findOrCreateVersion(questions) {

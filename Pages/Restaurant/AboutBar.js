@@ -28,7 +28,7 @@ export function AboutBar({ restaurant, isSolid }) {
 
   return (
     <View style={[styles.bar, isSolid && styles.solid, { paddingTop: insets.top + spacing.sm }]}>
-      <FocusedStatusBar isOverDarkGround={!isSolid || isDark} />
+      <FocusedStatusBar hasDarkBackground={!isSolid || isDark} />
       {!isSolid && restaurant.photos.length > 0 && (
         <LinearGradient colors={[colors.scrim, colors.transparent]} style={styles.scrim} />
       )}

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../Components/Chip';
+import { StyleSheet } from 'react-native';
+import { ChipGroup } from '../../Components/ChipGroup';
 import { FormTextField } from '../../Components/FormTextField';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
@@ -57,30 +57,28 @@ export function AboutStep({ control }) {
 
 function CategoryField({ control }) {
   const { t, localize } = useTranslation();
-  const styles = useStyles(createStyles);
   const categories = useCatalogStore((catalog) => catalog.categories);
   const { field, fieldState } = useController({ control, name: 'categoryId' });
   const label = t('restaurantEditor.category');
 
   return (
     <CatalogField label={label} options={categories} errorMessage={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {categories.map((category) => (
-          <Chip
-            key={category.id}
-            label={localize(category.names)}
-            icon={category.icon}
-            isSelected={category.id === field.value}
-            onPress={() => field.onChange(category.id)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={label}
+        isLabelHidden
+        options={categories.map(({ id, names, icon }) => ({
+          value: id,
+          label: localize(names),
+          icon,
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </CatalogField>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
     percentSign: { marginRight: spacing.lg },
   });

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
+import { RESTAURANT_LIST_KEY } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
-import { RESTAURANT_LIST_KEY, useRestaurantCache } from '../../hooks/useManagerRestaurant';
+import { useManagerRestaurantCache } from '../../hooks/useManagerRestaurant';
 import {
   createRestaurant,
   listManagerRestaurants,
@@ -12,7 +13,7 @@ import { isSubmittable } from '../../utils/restaurantSetup';
 /** The editor's requests. Each can be repeated after a failure. `restaurantId` is absent when new. */
 export function useProfileSave(restaurantId) {
   const { client, queryClient } = useRuntime();
-  const cacheRestaurant = useRestaurantCache();
+  const cacheRestaurant = useManagerRestaurantCache();
   const restaurantIdRef = useRef(restaurantId);
   const creationAttemptRef = useRef(null);
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { CardListSkeleton } from '../../Components/CardListSkeleton';
 import { EmptyState } from '../../Components/EmptyState';
 import { ErrorState } from '../../Components/ErrorState';
@@ -7,6 +6,7 @@ import { ScreenScrollView } from '../../Components/ScreenScrollView';
 import { Text } from '../../Components/Text';
 import { TopBar } from '../../Components/TopBar';
 import { useCitiesWithCounts } from '../../hooks/useCatalog';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
 import { useCatalogStore, useSavedCityStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { CityCard } from './CityCard';
@@ -25,8 +25,7 @@ export function SavedCitiesScreen() {
 function CityList() {
   const { t } = useTranslation();
   const savedCities = useSavedCityStore((state) => state.savedCities);
-  // The city stays set while its sheet slides out.
-  const [sheet, setSheet] = useState({ city: null, isOpen: false });
+  const { target: sheetCity, openSheet, sheetProps } = useSheetTarget();
   const cities = useCitiesWithCounts()
     .map((city) => ({ ...city, savedCity: savedCities.find(({ cityId }) => cityId === city.id) }))
     .filter((city) => city.restaurantCount > 0 || city.savedCity);
@@ -36,11 +35,9 @@ function CityList() {
     <ScreenScrollView>
       <Text color="textSecondary">{t('offline.savedCities.introduction')}</Text>
       {cities.map((city) => (
-        <CityCard key={city.id} city={city} onDownload={() => setSheet({ city, isOpen: true })} />
+        <CityCard key={city.id} city={city} onDownload={() => openSheet(city)} />
       ))}
-      {sheet.city && (
-        <DownloadSheet {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />
-      )}
+      {sheetCity && <DownloadSheet city={sheetCity} {...sheetProps} />}
     </ScreenScrollView>
   );
 }

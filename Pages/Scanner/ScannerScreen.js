@@ -40,7 +40,7 @@ export function ScannerScreen() {
 
   return (
     <Screen background="mediaBackground">
-      <FocusedStatusBar isOverDarkGround />
+      <FocusedStatusBar hasDarkBackground />
       {status === 'granted' && isScreenActive ? (
         <LiveScanner onCameraError={() => setStatus('unavailable')} />
       ) : (

@@ -1,6 +1,6 @@
+import { getTablesKey } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { getTablesKey } from '../../hooks/useManagerTables';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createTables, deleteTable, updateTable } from '../../services/api/tables';

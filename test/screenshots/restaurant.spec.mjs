@@ -172,6 +172,23 @@ test('offline and unsent', async ({ backend, captureScreen, context, openApp, pa
   await captureScreen('unsent-reviews');
 });
 
+test('a review after its last attempt', async ({ backend, captureScreen, openApp, page, t }) => {
+  await page.clock.install();
+  await page.route(`${backend.url}/reviews`, failRequest);
+  await openApp();
+  await openRestaurant(page, NAME);
+  await openRestaurantTab(page, t, 'reviews');
+  await submitReview(page, t, { stars: 4, comment: COMMENT });
+
+  async function skipRetryDelay() {
+    await page.clock.fastForward('05:00');
+    return page.getByText(t('reviews.pending.status.notSent'), { exact: true }).isVisible();
+  }
+
+  await expect.poll(skipRetryDelay, { intervals: [100] }).toBe(true);
+  await captureScreen('restaurant-reviews-not-sent');
+});
+
 test('privacy and an empty queue', async ({ captureScreen, openApp, page, t }) => {
   await openApp();
   await openSettingsRow(page, t, t('privacy.title'));

@@ -56,7 +56,7 @@ export function spreadPositions(random, count, radius, center = ORIGIN) {
   }).reverse();
 }
 
-export function formatPoint({ x, y }) {
+function formatPoint({ x, y }) {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 

@@ -32,7 +32,7 @@ const CREAM = createMaterial({
   shadow: 3,
 });
 
-export const YOGURT_COLOR = '#f8f3e6';
+const YOGURT_COLOR = '#f8f3e6';
 export const TOMATO_SAUCE_COLOR = '#c42a10';
 
 /** Fills a bowl with a translucent liquid, through which `submergedContent` shows. */
