@@ -70,7 +70,7 @@ function AnswerLine({ question, value }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    trailing: { flexShrink: 1 },
+    trailing: { flexShrink: 1, marginLeft: 'auto' },
     moreButton: { margin: -spacing.md, marginLeft: -spacing.sm },
     answers: { gap: spacing.xs },
   });

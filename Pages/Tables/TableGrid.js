@@ -52,7 +52,9 @@ export function TableGrid({
         >
           {table.label}
         </Text>
-        {isSelected && <Icon name="dots-vertical" size={16} color="onPrimary" />}
+        {isSelected && !isLongLabel(table.label) && (
+          <Icon name="dots-vertical" size={16} color="onPrimary" />
+        )}
       </Touchable>
     );
   }
@@ -126,5 +128,5 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       backgroundColor: colors.surface,
     },
     selectedTile: { borderColor: colors.primary, backgroundColor: colors.primary },
-    tileLabel: { flexShrink: 1 },
+    tileLabel: { flexShrink: 1, minWidth: 0 },
   });

@@ -84,7 +84,7 @@
     font-size: 17pt;
   }
   h1.long {
-    font-size: 11.5pt;
+    font-size: 10.5pt;
   }
   /* Includes the quiet zone of four modules that scanners need. */
   .code svg {
@@ -101,7 +101,7 @@
     line-height: 1;
   }
   h2.long {
-    font-size: 17pt;
+    font-size: 15pt;
   }
   p {
     font-size: 8.5pt;
