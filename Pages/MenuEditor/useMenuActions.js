@@ -100,9 +100,12 @@ export function useMenuActions(restaurantId) {
         }),
       setAvailability(item, available) {
         saveChange({
-          sendRequest: (menu) =>
-            api.updateItem(client, { ...item, ...findItem(menu, item.id), available }),
-          applyChange: (menu) => patchItem(menu, item.id, { available }),
+          // The request replaces every field, and another phone may have changed the item.
+          async sendRequest() {
+            const currentItem = findItem(await api.getMenu(client, restaurantId), item.id);
+            return api.updateItem(client, { ...item, ...currentItem, available });
+          },
+          applyChange: (menu, savedItem) => patchItem(menu, item.id, savedItem ?? { available }),
           isOptimistic: true,
         }).catch(showError);
       },

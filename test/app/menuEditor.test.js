@@ -163,6 +163,17 @@ describe('availability', () => {
     await waitFor(() => expect(getFirstItem(restaurant)).toEqual(expectedItem));
   });
 
+  test('the switch keeps a price that was changed on another phone', async () => {
+    const { restaurant } = await launchMenuEditor();
+    await findSwitch('Toʻy oshi', true);
+    getFirstItem(restaurant).priceUzs = 50_000;
+
+    await toggleAvailability('Toʻy oshi');
+
+    await waitFor(() => expect(getFirstItem(restaurant).available).toBe(false));
+    expect(getFirstItem(restaurant).priceUzs).toBe(50_000);
+  });
+
   test('a failed change is undone with a message, and a later one is kept', async () => {
     const { server, restaurant } = await launchMenuEditor();
     server.failRequests(`PUT /manager/items/${getFirstItem(restaurant).id}`);
