@@ -1,5 +1,5 @@
+import { createTermezRestaurant, postReview } from './support/apiSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { createApprovedRestaurant, createReview } from './support/restaurants.mjs';
 import { clickButton } from './support/signedInArea.mjs';
 
 const TERMEZ_SETTINGS = { settings: { cityId: 'termez' } };
@@ -27,7 +27,7 @@ test("acceptance check 2: Monday's 18:00–02:00 is Open on Tuesday at 01:00 and
   openApp,
   page,
 }) => {
-  await createApprovedRestaurant(backend, {
+  await createTermezRestaurant(backend, {
     name: 'Tungi Choyxona',
     hours: { mon: [{ open: '18:00', close: '02:00' }] },
   });
@@ -52,8 +52,8 @@ test('acceptance check 3: of 4.6, 3.2 and unrated, 4+ shows only the first', asy
     'Surxon Gilos': [],
   };
   for (const [name, starCounts] of Object.entries(starsByName)) {
-    const { id } = await createApprovedRestaurant(backend, { name });
-    await Promise.all(starCounts.map((stars) => createReview(backend, id, { stars })));
+    const restaurant = await createTermezRestaurant(backend, { name });
+    await Promise.all(starCounts.map((stars) => postReview(backend, restaurant, { stars })));
   }
   await openApp(TERMEZ_SETTINGS);
   const cards = page.getByRole('button', { name: 'Surxon' });

@@ -1,8 +1,8 @@
 import { runCommand } from '../../dev/launcher/processes.mjs';
 import { startServer } from '../../dev/launcher/server.mjs';
+import { createTermezRestaurant } from './support/apiSteps.mjs';
 import { openRestaurant, openRestaurantTab } from './support/dinerSteps.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
-import { createApprovedRestaurant } from './support/restaurants.mjs';
 
 const RESTAURANT_NAME = 'Chinor Osh Markazi';
 
@@ -81,7 +81,7 @@ test('a phone that synced past a restored backup recovers by itself', async ({
   page,
   restoredServer,
 }) => {
-  await createApprovedRestaurant(backend, { name: 'Chinor Termiz' });
+  await createTermezRestaurant(backend, { name: 'Chinor Termiz' });
   await openApp();
   await page.getByRole('searchbox').fill('Chinor');
   const lostCard = page.getByRole('button', { name: 'Chinor Termiz' });

@@ -9,7 +9,7 @@ export async function approveThroughApi(backend, name) {
 }
 
 /** Returns a new pending restaurant of the `manager` login, with no menu and no questionnaire. */
-export async function submitThroughApi(backend, name) {
+export async function submitThroughApi(backend, name, overrides) {
   const manager = await backend.createClient('manager');
   const { id } = await manager.post('/manager/restaurants', {
     name,
@@ -19,14 +19,21 @@ export async function submitThroughApi(backend, name) {
     address: 'Nukus koʻchasi 21',
     lat: 41.29,
     lng: 69.27,
+    ...overrides,
   });
   return manager.post(`/manager/restaurants/${id}/submit`);
 }
 
-export async function createApprovedRestaurant(backend, name) {
-  const restaurant = await submitThroughApi(backend, name);
+export async function createApprovedRestaurant(backend, name, overrides) {
+  const restaurant = await submitThroughApi(backend, name, overrides);
   await approveThroughApi(backend, name);
   return restaurant;
+}
+
+/** The demo data has no restaurant in Termez. */
+export function createTermezRestaurant(backend, { name, ...overrides }) {
+  const location = { cityId: 'termez', district: 'Markaz', lat: 37.2342, lng: 67.2883 };
+  return createApprovedRestaurant(backend, name, { ...location, ...overrides });
 }
 
 export function postReview(backend, restaurant, review) {
