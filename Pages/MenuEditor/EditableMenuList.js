@@ -19,7 +19,7 @@ import { useRevealNewSection } from './useRevealNewSection';
 const SEARCHABLE_MIN_ITEMS = 13;
 
 /** FlashList would otherwise scroll along with a row that the manager moves away. */
-const VISIBLE_CONTENT_POSITION = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function EditableMenuList({ menu, commands, refetchMenu }) {
   const { t } = useTranslation();
@@ -67,7 +67,7 @@ export function EditableMenuList({ menu, commands, refetchMenu }) {
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={startRefresh}

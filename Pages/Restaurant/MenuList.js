@@ -11,7 +11,7 @@ import { SectionStrip } from './SectionStrip';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 // Otherwise a new search result would scroll to the rows that it shares with the previous one.
-const NO_SCROLL_ANCHOR = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getRowId = (row) => row.id;
 const getRowType = (row) => row.type;
@@ -75,7 +75,7 @@ export function MenuList({ sections, query }) {
         getItemType={getRowType}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={updateTopSection}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
