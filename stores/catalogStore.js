@@ -5,6 +5,12 @@ import { indexRestaurants } from '../utils/catalog';
 import { coalesceCalls, createTaskQueue } from '../utils/tasks';
 import { subscribeToReconnect } from './connectionStore';
 
+/**
+ * Building the index sorts the whole catalog, so doing it for every page would be quadratic. Until
+ * the last page, it waits for changes to exceed this fraction of the listed restaurants.
+ */
+const REINDEX_RATIO = 0.5;
+
 const EMPTY_CATALOG = {
   /** @type {import('../services/api/schema').components['schemas']['RestaurantSummary'][]} Best rated first. */
   restaurants: [],
@@ -26,6 +32,7 @@ export function createCatalogStore({ adapters, client, durableStore }) {
   let isReferenceDataCurrent = false;
   /** Summaries that the cursor does not cover. They stay listed until a sync completes. */
   let unconfirmedSummaries = [];
+  let unindexedChangeCount = 0;
 
   const store = createStore((set, get) => ({
     ...EMPTY_CATALOG,
@@ -68,7 +75,10 @@ export function createCatalogStore({ adapters, client, durableStore }) {
 
   const requestSync = coalesceCalls(() => enqueue(runSync));
 
-  const buildIndex = () => indexRestaurants(unconfirmedSummaries.concat(storage.listSummaries()));
+  function buildIndex() {
+    unindexedChangeCount = 0;
+    return indexRestaurants(unconfirmedSummaries.concat(storage.listSummaries()));
+  }
 
   async function runSync() {
     syncController = new AbortController();
@@ -84,7 +94,7 @@ export function createCatalogStore({ adapters, client, durableStore }) {
       if (!signal.aborted) store.setState({ error });
       return error;
     } finally {
-      store.setState({ isSyncing: false });
+      store.setState({ isSyncing: false, ...(unindexedChangeCount > 0 && buildIndex()) });
     }
   }
 
@@ -115,12 +125,17 @@ export function createCatalogStore({ adapters, client, durableStore }) {
       unconfirmedSummaries = store.getState().restaurants;
       storage.resetCatalog();
     }
-    const hasChanges = page.items.length + page.removedIds.length + unconfirmedSummaries.length > 0;
     const progress = { lastSyncAt: adapters.clock.now(), isComplete: !page.hasMore };
     storage.applyChanges(page);
     cursor = page.cursor;
-    if (progress.isComplete) unconfirmedSummaries = [];
-    store.setState({ ...progress, ...(hasChanges && buildIndex()), error: null });
+    unindexedChangeCount += page.items.length + page.removedIds.length;
+    if (progress.isComplete) {
+      unindexedChangeCount += unconfirmedSummaries.length;
+      unconfirmedSummaries = [];
+    }
+    const threshold = page.hasMore ? REINDEX_RATIO * store.getState().restaurants.length : 0;
+    const mustReindex = unindexedChangeCount > threshold;
+    store.setState({ ...progress, ...(mustReindex && buildIndex()), error: null });
 
     // After a failed write the stored cursor is still valid, and the next write catches up.
     const { categories, cities } = store.getState();

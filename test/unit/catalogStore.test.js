@@ -7,6 +7,12 @@ const syncCatalog = ({ catalogStore }) => catalogStore.getState().syncCatalog();
 const addRestaurants = (database, count) =>
   Array.from({ length: count }, (_, index) => database.addRestaurant({ name: `Oshxona ${index}` }));
 
+function recordListedCounts({ catalogStore }) {
+  const listedCounts = new Set();
+  catalogStore.subscribe(({ restaurants }) => listedCounts.add(restaurants.length));
+  return listedCounts;
+}
+
 test('restaurants are ordered by average, then by review count, with unrated ones last', async () => {
   const { database, launch } = await createTestRuntime();
   database.addRestaurant({ name: 'Unrated' });
@@ -17,16 +23,40 @@ test('restaurants are ordered by average, then by review count, with unrated one
   expect(listNames(await launch())).toEqual(['Best', 'Many reviews', 'Few reviews', 'Unrated']);
 });
 
-test('each page is listed before the next one is fetched', async () => {
+test('each of the first pages is listed before the next one is fetched', async () => {
   const { database, launch } = await createTestRuntime();
   const runtime = await launch();
-  const listedCounts = new Set();
-  runtime.catalogStore.subscribe(({ restaurants }) => listedCounts.add(restaurants.length));
+  const listedCounts = recordListedCounts(runtime);
   addRestaurants(database, 450);
 
   await syncCatalog(runtime);
 
   expect([...listedCounts]).toEqual([0, 200, 400, 450]);
+});
+
+test('a long sync lists its restaurants in growing batches', async () => {
+  const { database, launch } = await createTestRuntime();
+  const runtime = await launch();
+  const listedCounts = recordListedCounts(runtime);
+  addRestaurants(database, 3000);
+
+  await syncCatalog(runtime);
+
+  expect([...listedCounts]).toEqual([0, 200, 400, 800, 1400, 2200, 3000]);
+});
+
+test('a sync that fails lists every page that it received', async () => {
+  const { database, launch, server } = await createTestRuntime();
+  const runtime = await launch();
+  addRestaurants(database, 1000);
+  server.requests.length = 0;
+  runtime.catalogStore.subscribe(() => {
+    if (server.findRequests(CHANGES_ROUTE).length === 3) server.failRequests(CHANGES_ROUTE);
+  });
+
+  await syncCatalog(runtime);
+
+  expect(listNames(runtime)).toHaveLength(600);
 });
 
 test('restaurants, categories and cities survive a restart offline', async () => {
