@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../Components/Icon';
 import { ListRow } from '../../Components/ListRow';
@@ -12,7 +12,7 @@ import { useCitiesWithCounts, useCity } from '../../hooks/useCatalog';
 import { useSettingsStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 
-export function CityPicker({ onCityChange }) {
+export const CityPicker = memo(function CityPicker({ onCityChange }) {
   const { t, localize } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -71,7 +71,7 @@ export function CityPicker({ onCityChange }) {
       </OptionSheet>
     </>
   );
-}
+});
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({ shrinking: { flexShrink: 1 }, saveRow: { marginTop: spacing.sm } });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../Components/Chip';
 import { ChipRow } from '../../Components/ChipRow';
@@ -14,8 +14,14 @@ const SKELETON_WIDTHS = [
   [136, 96, 104],
 ];
 
-export function FilterChips({ criteria, onChange }) {
-  const { categoryId, minRating, isOpenNow, isNearestFirst } = criteria;
+/** Receives the criteria one by one, so that a change of the search text does not render it. */
+export const FilterChips = memo(function FilterChips({
+  categoryId,
+  minRating,
+  isOpenNow,
+  isNearestFirst,
+  onChange,
+}) {
   const { t, localize } = useTranslation();
   const styles = useStyles(createStyles);
   const categories = useCatalogStore((catalog) => catalog.categories);
@@ -75,7 +81,7 @@ export function FilterChips({ criteria, onChange }) {
       />
     </View>
   );
-}
+});
 
 function ChipSkeletons() {
   const { sizes } = useTheme();

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { BrandHeader } from '../../Components/BrandHeader';
 import { IconButton } from '../../Components/IconButton';
@@ -9,16 +10,18 @@ import { useCatalogStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { CityPicker } from './CityPicker';
 
-export function HomeHeader({ criteria: { text, isFavoritesOnly }, onChange }) {
+export const HomeHeader = memo(function HomeHeader({ criteria, onChange }) {
+  const { text, isFavoritesOnly } = criteria;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const lastSyncAt = useCatalogStore((catalog) => catalog.lastSyncAt);
+  const closeFavorites = useCallback(() => onChange({ isFavoritesOnly: false }), [onChange]);
 
   return (
     <>
       <BrandHeader>
         <Row justify="space-between" style={styles.titleRow}>
-          <CityPicker onCityChange={() => onChange({ isFavoritesOnly: false })} />
+          <CityPicker onCityChange={closeFavorites} />
           <IconButton
             role="checkbox"
             aria-checked={isFavoritesOnly}
@@ -38,7 +41,7 @@ export function HomeHeader({ criteria: { text, isFavoritesOnly }, onChange }) {
       <OfflineBanner fetchedAt={lastSyncAt} style={styles.banner} />
     </>
   );
-}
+});
 
 const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({

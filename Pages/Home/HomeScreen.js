@@ -33,7 +33,10 @@ export function HomeScreen({ navigation }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [criteria, list.cityId]);
 
-  const updateCriteria = (changes) => setCriteria((current) => ({ ...current, ...changes }));
+  const updateCriteria = useCallback(
+    (changes) => setCriteria((current) => ({ ...current, ...changes })),
+    [],
+  );
   const openRestaurant = useCallback(
     (params) => navigation.navigate('Restaurant', params),
     [navigation],
@@ -65,7 +68,13 @@ export function HomeScreen({ navigation }) {
         )}
         ListHeaderComponent={
           <>
-            <FilterChips criteria={criteria} onChange={updateCriteria} />
+            <FilterChips
+              categoryId={criteria.categoryId}
+              minRating={criteria.minRating}
+              isOpenNow={criteria.isOpenNow}
+              isNearestFirst={criteria.isNearestFirst}
+              onChange={updateCriteria}
+            />
             <ListNotices
               isLocationUnavailable={isUnavailable}
               isLimitedToStoredMenus={list.isLimitedToStoredMenus}

@@ -25,7 +25,7 @@ export function MenuList({ sections, query }) {
   const [sheet, setSheet] = useState({ itemId: null, isOpen: false });
   const rows = useMemo(() => buildMenuRows(sections), [sections]);
   const selectedSection = sections.find(({ id }) => id === topSectionId) ?? sections[0];
-  const sheetItem = rows.find((row) => row.id === sheet.itemId)?.item;
+  const sheetItem = sheet.itemId && rows.find((row) => row.id === sheet.itemId)?.item;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -36,12 +36,15 @@ export function MenuList({ sections, query }) {
     if (runningJumpCountRef.current === 0) setTopSectionId(viewableItems[0]?.item.section.id);
   }, []);
 
-  async function jumpToSection(sectionId) {
-    setTopSectionId(sectionId);
-    runningJumpCountRef.current += 1;
-    await listRef.current.scrollToIndex({ index: rows.findIndex((row) => row.id === sectionId) });
-    runningJumpCountRef.current -= 1;
-  }
+  const jumpToSection = useCallback(
+    async (sectionId) => {
+      setTopSectionId(sectionId);
+      runningJumpCountRef.current += 1;
+      await listRef.current.scrollToIndex({ index: rows.findIndex((row) => row.id === sectionId) });
+      runningJumpCountRef.current -= 1;
+    },
+    [rows],
+  );
 
   const openItem = useCallback((item) => setSheet({ itemId: item.id, isOpen: true }), []);
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../../Components/Chip';
@@ -13,6 +13,7 @@ export function SectionStrip({ sections, selectedId, onSelect }) {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const chipOffsetsRef = useRef(new Map());
+  const saveChipOffset = useCallback((id, offset) => chipOffsetsRef.current.set(id, offset), []);
 
   useEffect(() => {
     const chipOffset = chipOffsetsRef.current.get(selectedId) ?? 0;
@@ -25,16 +26,29 @@ export function SectionStrip({ sections, selectedId, onSelect }) {
   return (
     <ChipRow ref={scrollRef} role="radiogroup" style={styles.strip}>
       {sections.map(({ id, title }) => (
-        <Chip
+        <SectionChip
           key={id}
-          label={title}
+          id={id}
+          title={title}
           isSelected={id === selectedId}
-          onPress={() => onSelect(id)}
-          onLayout={(event) => chipOffsetsRef.current.set(id, event.nativeEvent.layout.x)}
+          onSelect={onSelect}
+          onOffsetChange={saveChipOffset}
         />
       ))}
     </ChipRow>
   );
 }
+
+/** Memoized, so that scrolling into another section renders two chips instead of all. */
+const SectionChip = memo(function SectionChip({ id, title, isSelected, onSelect, onOffsetChange }) {
+  return (
+    <Chip
+      label={title}
+      isSelected={isSelected}
+      onPress={() => onSelect(id)}
+      onLayout={(event) => onOffsetChange(id, event.nativeEvent.layout.x)}
+    />
+  );
+});
 
 const createStyles = ({ spacing }) => StyleSheet.create({ strip: { marginTop: spacing.sm } });
