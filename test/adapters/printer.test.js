@@ -17,8 +17,16 @@ beforeEach(() => {
 test('the print dialog gets an A4 PDF', async () => {
   await printer.printHtml(html);
 
-  expect(printToFileAsync).toHaveBeenLastCalledWith({ html, width: 595, height: 842 });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ html, width: 595, height: 842 }),
+  );
   expect(printAsync).toHaveBeenLastCalledWith({ uri: renderedFile.uri });
+});
+
+test("the PDF's text size ignores Android's font scale", async () => {
+  await printer.printHtml(html);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
 });
 
 test('closing the iOS print dialog is not a failure', async () => {
