@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenStore } from '../../adapters/tokenStore';
 
 jest.mock('expo-secure-store', () => {
@@ -19,6 +20,14 @@ test('a removed session reads as null', async () => {
   await tokenStore.setItem('session', 'token');
 
   await tokenStore.removeItem('session');
+
+  expect(await tokenStore.getItem('session')).toBeNull();
+});
+
+test('a session that outlived a reinstall reads as null', async () => {
+  await tokenStore.setItem('session', 'token');
+
+  await AsyncStorage.clear();
 
   expect(await tokenStore.getItem('session')).toBeNull();
 });
