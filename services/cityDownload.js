@@ -4,6 +4,8 @@ import { fetchReferenceData } from './api/catalog';
 import { fetchCityPage, fetchSmallPhoto } from './api/publicRestaurants';
 
 const PARALLEL_PHOTO_COUNT = 4;
+/** On Android a timeout covers the whole transfer, and a page holds up to 1 MB before compression. */
+const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 /**
  * Writes a city's restaurants, and its small photos when `hasPhotos`, as generation `generation`.
@@ -13,6 +15,7 @@ const PARALLEL_PHOTO_COUNT = 4;
  */
 export async function downloadCity({ client, clock, files }, city, { signal, onProgress }) {
   const { cityId, hasPhotos } = city;
+  const requestOptions = { signal, timeout: DOWNLOAD_TIMEOUT_MS };
   const summaries = [];
   const dishKeysById = {};
   const photoIds = new Set();
@@ -35,7 +38,7 @@ export async function downloadCity({ client, clock, files }, city, { signal, onP
   async function downloadRestaurants() {
     let cursor = null;
     do {
-      const page = await fetchCityPage(client, cityId, { cursor, signal });
+      const page = await fetchCityPage(client, cityId, { cursor, ...requestOptions });
       menuByteCount = page.estimatedBytes;
       photoByteCount = hasPhotos ? page.estimatedPhotoBytes : 0;
       for (const restaurant of page.items) await saveRestaurant(restaurant);
@@ -45,7 +48,7 @@ export async function downloadCity({ client, clock, files }, city, { signal, onP
   }
 
   async function downloadPhoto(photoId) {
-    const bytes = await fetchSmallPhoto(client, photoId, signal);
+    const bytes = await fetchSmallPhoto(client, photoId, requestOptions);
     if (bytes) await files.writePhoto(cityId, photoId, bytes);
   }
 

@@ -41,19 +41,19 @@ export async function fetchSearchPage(
 }
 
 /** @returns {Promise<Schemas['CityRestaurants']>} */
-export async function fetchCityPage(client, cityId, { cursor, limit, signal }) {
+export async function fetchCityPage(client, cityId, { cursor, limit, ...requestOptions }) {
   const params = { cursor, limit };
-  return (await client.get(`/cities/${cityId}/restaurants`, { params, signal })).data;
+  return (await client.get(`/cities/${cityId}/restaurants`, { params, ...requestOptions })).data;
 }
 
 /** Resolves to the JPEG's bytes, or to `null` when the photo has been deleted. */
-export async function fetchSmallPhoto(client, photoId, signal) {
+export async function fetchSmallPhoto(client, photoId, requestOptions) {
   const { status, data } = await client.get(
     getPhotoUrl(client.defaults.baseURL, photoId, 'small'),
     {
       responseType: 'arraybuffer',
       validateStatus: (code) => code === HttpStatusCode.Ok || code === HttpStatusCode.NotFound,
-      signal,
+      ...requestOptions,
     },
   );
   return status === HttpStatusCode.Ok ? new Uint8Array(data) : null;

@@ -192,3 +192,15 @@ describe('the search of stored menus', () => {
     expect(await findDishNames(runtime, 'barak')).toEqual(['Tuxum barak']);
   });
 });
+
+test("a city's page has a minute to arrive on a slow connection", async () => {
+  const { runtime } = await launchWithSavedCity();
+  const sendRequest = jest.spyOn(runtime.client, 'get');
+
+  await saveKhiva(runtime);
+
+  expect(sendRequest).toHaveBeenCalledWith(
+    '/cities/khiva/restaurants',
+    expect.objectContaining({ timeout: 60_000 }),
+  );
+});
