@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressBar } from '../../Components/ProgressBar';
 import { Row } from '../../Components/Row';
 import { Stars } from '../../Components/Stars';
@@ -8,6 +8,8 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { calculatePercentages } from '../../utils/feedback';
 import { formatRating } from '../../utils/format';
 import { getOptionLabel } from '../../utils/questions';
+
+const BAR_LABEL_WIDTH = 108;
 
 export function StarsChart({ result: { average, counts } }) {
   const { t } = useTranslation();
@@ -58,13 +60,17 @@ export function YesNoChart({ result: { counts } }) {
 
 function BarChart({ bars, color }) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const percentages = calculatePercentages(bars.map((bar) => bar.count));
 
   return (
     <View style={styles.chart}>
       {bars.map(({ label }, index) => (
         <Row key={index} accessible aria-label={`${label}: ${percentages[index]}%`}>
-          <Text variant="bodySmall" style={styles.barLabel}>
+          <Text
+            variant="bodySmall"
+            style={[styles.barLabel, { width: BAR_LABEL_WIDTH * fontScale }]}
+          >
             {label}
           </Text>
           <ProgressBar fraction={percentages[index] / 100} color={color} style={styles.bar} />
@@ -85,7 +91,7 @@ const createStyles = ({ colors, radii, spacing }) =>
     splitBar: { flexDirection: 'row', height: 12, borderRadius: radii.pill, overflow: 'hidden' },
     yesSegment: { backgroundColor: colors.success },
     noSegment: { backgroundColor: colors.primaryText },
-    barLabel: { width: 108 },
+    barLabel: { maxWidth: '60%' },
     bar: { flex: 1 },
     percentage: { minWidth: 42 },
   });
