@@ -68,6 +68,7 @@ export function EditableMenuList({ menu, commands, refetchMenu }) {
         getItemType={(row) => row.type}
         renderItem={renderRow}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={startRefresh}
