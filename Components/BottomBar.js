@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme } from '../context/ThemeContext';
+import { useIosAnnouncement } from '../hooks/useIosAnnouncement';
 import { Notice } from './Notice';
 
 /** Holds a screen's main button, and an optional secondary one of equal width before it. */
@@ -8,6 +9,7 @@ export function BottomBar({ primaryButton, secondaryButton, errorMessage, ...pro
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  useIosAnnouncement(errorMessage);
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]} {...props}>

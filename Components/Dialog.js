@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../context/ThemeContext';
 import { useSessionStore } from '../hooks/useStores';
 import { useTranslation } from '../hooks/useTranslation';
@@ -10,6 +11,8 @@ import { Text } from './Text';
 export function Dialog({ title, isOpen, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   // A portal lies above every screen, so the dialog hides, with its input, while sign-in is open.
   const isHidden = useSessionStore((session) => session.signInPrompt === 'open');
   return (
@@ -19,6 +22,7 @@ export function Dialog({ title, isOpen, onClose, children }) {
           visible={isOpen}
           onDismiss={onClose}
           overlayAccessibilityLabel={t('common.close')}
+          style={{ marginBottom: Math.max(insets.bottom, keyboardHeight) }}
           contentContainerStyle={styles.frame}
         >
           <View role="dialog" testID="dialog" style={styles.card}>
@@ -33,16 +37,10 @@ export function Dialog({ title, isOpen, onClose, children }) {
               {children}
             </ScrollView>
           </View>
-          <KeyboardSpacer />
         </Modal>
       </View>
     </Portal>
   );
-}
-
-function KeyboardSpacer() {
-  const height = useKeyboardState((keyboard) => keyboard.height);
-  return <View style={{ height }} />;
 }
 
 const createStyles = ({ colors, radii, spacing }) =>

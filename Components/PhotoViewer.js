@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme } from '../context/ThemeContext';
+import { useCloseOnBlur } from '../hooks/useCloseOnBlur';
 import { useTranslation } from '../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { PhotoPager } from './PhotoPager';
@@ -14,6 +15,7 @@ export function PhotoViewer({ photoIds, initialIndex, onClose }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+  useCloseOnBlur(true, onClose);
 
   return (
     <Modal

@@ -1,10 +1,16 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheetModal,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durations } from '../constants/animations';
 import { useStyles, useTheme } from '../context/ThemeContext';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useCloseOnBlur } from '../hooks/useCloseOnBlur';
 import { useTranslation } from '../hooks/useTranslation';
 import { Text } from './Text';
 
@@ -18,6 +24,7 @@ export function Sheet({ title, isOpen, onClose, children }) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   useAndroidBackButton(isOpen, onClose);
+  useCloseOnBlur(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen) {
@@ -43,6 +50,7 @@ export function Sheet({ title, isOpen, onClose, children }) {
       accessible={false}
       topInset={insets.top + spacing.xxl}
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -57,6 +65,17 @@ export function Sheet({ title, isOpen, onClose, children }) {
         {children}
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver out of the screen below, and closes the sheet on its escape gesture. */
+function Container({ children }) {
+  const { dismiss } = useBottomSheetModal();
+  const styles = useStyles(createStyles);
+  return (
+    <View accessibilityViewIsModal onAccessibilityEscape={() => dismiss()} style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -86,6 +105,7 @@ function Handle() {
 
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
+    container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     background: {
       borderTopLeftRadius: radii.xl,
       borderTopRightRadius: radii.xl,
