@@ -32,7 +32,7 @@ export const MenuItemRow = memo(function MenuItemRow({ item, onPress, style }) {
         <View style={[styles.frame, !item.available && styles.unavailablePhoto]}>
           {/* Stays visible when the photo cannot be downloaded. */}
           <Icon name="silverware-variant" size={28} color="outline" />
-          <Photo photoId={item.photo} size="small" style={styles.photo} />
+          <Photo photoId={item.photo} size="small" hasPlaceholder={false} style={styles.photo} />
         </View>
       )}
     </Container>

@@ -11,10 +11,17 @@ import { Logo } from './Logo';
 
 /**
  * An uploaded photo, cached on disk. `size` is `small` in rows and `medium` on cards. A saved city's
- * small file shows until a larger size loads. A failed load shows the mark, and is repeated after a
- * reconnect.
+ * small file shows until a larger size loads. A failed load shows the mark if `hasPlaceholder`, and
+ * is repeated after a reconnect.
  */
-export function Photo({ photoId, size, contentFit = 'cover', style, ...props }) {
+export function Photo({
+  photoId,
+  size,
+  contentFit = 'cover',
+  hasPlaceholder = true,
+  style,
+  ...props
+}) {
   const { serverUrl } = useRuntime();
   const styles = useStyles(createStyles);
   const savedUri = useSavedPhotoUri(photoId);
@@ -27,6 +34,7 @@ export function Photo({ photoId, size, contentFit = 'cover', style, ...props }) 
   const isRemote = failedAttemptKey !== attemptKey && !(savedSource && size === 'small');
 
   if (!isRemote && !savedSource) {
+    if (!hasPlaceholder) return null;
     return (
       <View style={[styles.placeholder, style]}>
         <Logo size={size === 'small' ? 32 : 64} color="outline" />

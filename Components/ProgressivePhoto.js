@@ -8,7 +8,13 @@ export function ProgressivePhoto({ photoId, previewSize, size, contentFit, label
   return (
     <View accessible role="img" aria-label={label} style={style}>
       <Photo photoId={photoId} size={previewSize} contentFit={contentFit} style={styles.layer} />
-      <Photo photoId={photoId} size={size} contentFit={contentFit} style={styles.layer} />
+      <Photo
+        photoId={photoId}
+        size={size}
+        contentFit={contentFit}
+        hasPlaceholder={false}
+        style={styles.layer}
+      />
     </View>
   );
 }

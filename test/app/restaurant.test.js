@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Platform } from 'react-native';
+import { Logo } from '../../Components/Logo';
 import { buildHours, buildItem, buildSection } from '../../dev/fakeServer/builders';
 import { MINUTE_MS } from '../../utils/tashkentTime';
 import { fillField, pressButton, pressRadio } from '../support/interactions';
@@ -206,6 +208,17 @@ describe('Menu', () => {
     await pressButton(/Manti/);
 
     expect(await screen.findByRole('img', { name: 'Manti' })).toBeOnTheScreen();
+  });
+
+  test('a large photo that fails to load leaves its preview uncovered', async () => {
+    await openMenu([{ name: 'Manti', photo: randomUUID() }]);
+    await pressButton(/Manti/);
+    const photo = within(await screen.findByRole('img', { name: 'Manti' }));
+
+    await fireEventAsync(photo.UNSAFE_getAllByType(Image).at(-1), 'error');
+
+    expect(photo.UNSAFE_getByType(Image).props.source.uri).toMatch(/small\.jpg$/);
+    expect(photo.UNSAFE_queryAllByType(Logo).length).toBe(0);
   });
 
   test.each([
