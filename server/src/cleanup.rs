@@ -3,12 +3,12 @@
 use std::time::Duration;
 
 use chrono::TimeDelta;
-use sea_orm::{ColumnTrait, DbErr, EntityTrait, QueryFilter};
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 use tokio::time::sleep;
 
 use crate::auth::sessions::SESSION_IDLE_TIMEOUT;
 use crate::entities::{photo, session, verification_code};
-use crate::photos::delete_unattached_photos;
+use crate::photos::{delete_unattached_photos, list_photo_ids};
 use crate::state::{AppState, SharedState};
 
 const CLEANUP_INTERVAL: Duration = Duration::from_hours(1);
@@ -24,7 +24,7 @@ pub async fn run_cleanup_task(state: SharedState) {
     }
 }
 
-pub async fn delete_expired_data(state: &AppState) -> Result<(), DbErr> {
+pub async fn delete_expired_data(state: &AppState) -> anyhow::Result<()> {
     let now = state.clock.now();
     let writer = &state.database.writer;
     let sessions = session::Entity::delete_many()
@@ -35,13 +35,21 @@ pub async fn delete_expired_data(state: &AppState) -> Result<(), DbErr> {
         .filter(verification_code::Column::ExpiresAt.lte(now))
         .exec(writer)
         .await?;
-    let is_expired_photo = photo::Column::CreatedAt.lte(now - UNATTACHED_PHOTO_LIFETIME);
+    let photo_cutoff_time = now - UNATTACHED_PHOTO_LIFETIME;
+    let is_expired_photo = photo::Column::CreatedAt.lte(photo_cutoff_time);
     let photo_ids = delete_unattached_photos(writer, is_expired_photo).await?;
     state.photo_store.delete_files(&photo_ids).await;
+    let stored_ids = list_photo_ids(&state.database.reader).await?;
+    let orphan_ids = state
+        .photo_store
+        .find_orphan_ids(&stored_ids, photo_cutoff_time.into())
+        .await?;
+    state.photo_store.delete_files(&orphan_ids).await;
     tracing::info!(
         session_count = sessions.rows_affected,
         code_count = codes.rows_affected,
         photo_count = photo_ids.len(),
+        orphan_directory_count = orphan_ids.len(),
         "deleted expired data"
     );
     Ok(())

@@ -6,17 +6,15 @@ use std::io::{self, ErrorKind};
 use std::path::{Path, PathBuf};
 
 use anyhow::{Context, Result, ensure};
-use sea_orm::{
-    ConnectionTrait, DatabaseConnection, DbBackend, EntityTrait, QuerySelect, Statement,
-};
+use sea_orm::{ConnectionTrait, DatabaseConnection, DbBackend, EntityTrait, Statement};
 use uuid::Uuid;
 
 use crate::config::read_data_directory;
 use crate::database::{
     DATABASE_FILE_NAME, check_schema_version, connect_pool, create_private_directory,
 };
-use crate::entities::{catalog_state, photo};
-use crate::photos::PHOTO_DIRECTORY_NAME;
+use crate::entities::catalog_state;
+use crate::photos::{PHOTO_DIRECTORY_NAME, list_photo_ids};
 
 pub async fn create_backup(output_directory: &Path) -> Result<()> {
     let data_directory = read_data_directory(&std::env::vars().collect())?;
@@ -94,13 +92,6 @@ async fn write_snapshot(
     let photo_ids = list_photo_ids(&snapshot).await?;
     snapshot.close().await?;
     Ok(photo_ids)
-}
-
-async fn list_photo_ids(database: &DatabaseConnection) -> Result<BTreeSet<Uuid>> {
-    let query = photo::Entity::find()
-        .select_only()
-        .column(photo::Column::Id);
-    Ok(BTreeSet::from_iter(query.into_tuple().all(database).await?))
 }
 
 /// Returns the ids whose files do not exist.

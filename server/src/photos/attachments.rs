@@ -1,6 +1,6 @@
-//! Tracks which restaurants use a photo.
+//! The photo rows, and which restaurants use each.
 
-use std::collections::HashSet;
+use std::collections::{BTreeSet, HashSet};
 
 use sea_orm::sea_query::{Expr, IntoCondition};
 use sea_orm::{
@@ -11,6 +11,13 @@ use uuid::Uuid;
 
 use crate::entities::{menu_item, photo, restaurant, restaurant_photo};
 use crate::menus::select_items;
+
+pub async fn list_photo_ids(database: &impl ConnectionTrait) -> Result<BTreeSet<Uuid>, DbErr> {
+    let query = photo::Entity::find()
+        .select_only()
+        .column(photo::Column::Id);
+    Ok(BTreeSet::from_iter(query.into_tuple().all(database).await?))
+}
 
 pub async fn is_photo_owner(
     database: &impl ConnectionTrait,

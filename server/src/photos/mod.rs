@@ -10,6 +10,7 @@ use utoipa_axum::routes;
 
 pub use self::attachments::{
     attach_used_photos, delete_restaurant_photos, delete_unattached_photos, is_photo_owner,
+    list_photo_ids,
 };
 pub use self::store::{PHOTO_DIRECTORY_NAME, PhotoStore};
 use crate::router::ApiRouter;

@@ -1,6 +1,8 @@
 //! The photo files: one directory per photo, with one file per size.
 
+use std::collections::BTreeSet;
 use std::path::{Path, PathBuf};
+use std::time::SystemTime;
 use std::{fs, io};
 
 use anyhow::Context;
@@ -45,6 +47,28 @@ impl PhotoStore {
         if let Err(error) = task.await {
             tracing::warn!("cannot delete photo files: {error}");
         }
+    }
+
+    /// Returns the ids outside `stored_ids` whose directory has not changed since `cutoff_time`.
+    /// A crash between writing or deleting a photo's files and its row leaves such a directory.
+    pub async fn find_orphan_ids(
+        &self,
+        stored_ids: &BTreeSet<Uuid>,
+        cutoff_time: SystemTime,
+    ) -> io::Result<Vec<Uuid>> {
+        let mut orphan_ids = Vec::new();
+        let mut entries = tokio::fs::read_dir(&self.directory).await?;
+        while let Some(entry) = entries.next_entry().await? {
+            // Reading the metadata fails when a request has just deleted the directory.
+            if let Ok(id) = entry.file_name().to_string_lossy().parse::<Uuid>()
+                && !stored_ids.contains(&id)
+                && let Ok(metadata) = entry.metadata().await
+                && metadata.modified()? <= cutoff_time
+            {
+                orphan_ids.push(id);
+            }
+        }
+        Ok(orphan_ids)
     }
 
     pub(super) fn get_file_path(&self, id: Uuid, size: PhotoSize) -> PathBuf {

@@ -1,9 +1,15 @@
+use std::fs::{self, File};
+use std::path::PathBuf;
+
 use chrono::TimeDelta;
 use piyola_server::cleanup::delete_expired_data;
+use piyola_server::clock::Clock;
 use piyola_server::entities::user::Role;
 use piyola_server::entities::{session, verification_code};
+use piyola_server::photos::PHOTO_DIRECTORY_NAME;
 use sea_orm::{EntityTrait, PaginatorTrait};
 use serde_json::json;
+use uuid::Uuid;
 
 use crate::support::TestApp;
 
@@ -12,6 +18,16 @@ const ONE_SECOND: TimeDelta = TimeDelta::seconds(1);
 async fn clean_up_a_second_later(app: &TestApp) {
     app.clock.advance_by(ONE_SECOND);
     delete_expired_data(&app.state).await.unwrap();
+}
+
+/// Creates a directory among the photos, unless it exists, and dates it by the test's clock.
+fn touch_photo_directory(app: &TestApp, name: &str) -> PathBuf {
+    let data_directory = &app.state.config.data_directory;
+    let directory = data_directory.join(PHOTO_DIRECTORY_NAME).join(name);
+    fs::create_dir_all(&directory).unwrap();
+    let handle = File::open(&directory).unwrap();
+    handle.set_modified(app.clock.now().into()).unwrap();
+    directory
 }
 
 #[tokio::test]
@@ -82,4 +98,27 @@ async fn only_unattached_photos_of_7_days_are_deleted() {
         let response = app.diner.get(&format!("/photos/{id}/large.jpg")).await;
         assert_eq!(response.status_code(), expected_status);
     }
+}
+
+#[tokio::test]
+async fn only_photo_directories_without_a_row_for_7_days_are_deleted() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+    let cover_id = restaurant.manager.create_photo().await;
+    restaurant
+        .update_profile(json!({ "photos": [cover_id] }))
+        .await;
+    let cover_directory = touch_photo_directory(&app, &cover_id);
+    let unrelated_directory = touch_photo_directory(&app, "lost+found");
+    let old_orphan_directory = touch_photo_directory(&app, &Uuid::new_v4().to_string());
+    app.clock.advance_by(ONE_SECOND);
+    let recent_orphan_directory = touch_photo_directory(&app, &Uuid::new_v4().to_string());
+    app.clock.advance_by(TimeDelta::days(7) - ONE_SECOND * 2);
+
+    clean_up_a_second_later(&app).await;
+
+    assert!(!old_orphan_directory.exists());
+    assert!(recent_orphan_directory.exists());
+    assert!(cover_directory.exists());
+    assert!(unrelated_directory.exists());
 }
