@@ -8,13 +8,14 @@ use utoipa::ToSchema;
 use super::Manager;
 use super::login::verify_credentials;
 use crate::client_address::ClientAddress;
-use crate::entities::{photo, restaurant, user, verification_code};
+use crate::entities::{photo, user, verification_code};
 use crate::error::{ApiError, ApiResult};
 use crate::events::Event;
 use crate::extract::ValidJson;
 use crate::notifications::Notifications;
 use crate::photos::delete_unattached_photos;
 use crate::restaurants::mutations::delete_restaurant_rows;
+use crate::restaurants::queries::select_owned_restaurants;
 use crate::state::SharedState;
 use crate::validation::Violation;
 
@@ -44,8 +45,7 @@ pub async fn delete_account(
         .ok_or_else(|| ApiError::for_field("password", Violation::Incorrect))?;
 
     let transaction = state.database.begin_write().await?;
-    let restaurants = restaurant::Entity::find()
-        .filter(restaurant::Column::OwnerId.eq(manager.id))
+    let restaurants = select_owned_restaurants(manager.id)
         .all(&transaction)
         .await?;
     let mut photo_ids = Vec::new();

@@ -3,7 +3,7 @@
 use chrono::{DateTime, Utc};
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, ConnectionTrait, DbErr, EntityTrait, IntoActiveModel,
-    QueryFilter, SqlErr,
+    QueryFilter, SelectExt, SqlErr,
 };
 use uuid::Uuid;
 
@@ -49,4 +49,19 @@ pub async fn find_user_by_email(
         .filter(user::Column::Email.eq(email))
         .one(connection)
         .await
+}
+
+/// Fails with a 401 when the account was deleted after its request was authenticated.
+/// A transaction calls it before it inserts a row that refers to `user_id`.
+pub async fn ensure_user_exists(
+    transaction: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    if !user::Entity::find_by_id(user_id)
+        .exists(transaction)
+        .await?
+    {
+        return Err(ApiError::Unauthorized);
+    }
+    Ok(())
 }

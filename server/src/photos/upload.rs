@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::attachments::count_unattached_photos;
 use super::processing::PhotoFiles;
 use crate::auth::Manager;
+use crate::auth::users::ensure_user_exists;
 use crate::entities::photo;
 use crate::error::ApiResult;
 use crate::extract::RawBody;
@@ -70,6 +71,7 @@ async fn save_photo(state: &AppState, owner_id: Uuid, files: PhotoFiles) -> ApiR
 
 async fn insert_photo(state: &AppState, photo: photo::Model) -> ApiResult<()> {
     let transaction = state.database.begin_write().await?;
+    ensure_user_exists(&transaction, photo.owner_id).await?;
     // Concurrent uploads may have used the quota up while this one was decoded.
     check_quota(&transaction, photo.owner_id).await?;
     photo.into_active_model().insert(&transaction).await?;

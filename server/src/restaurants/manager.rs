@@ -4,19 +4,17 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::{DateTime, Utc};
-use sea_orm::{
-    ActiveModelTrait, ColumnTrait, ConnectionTrait, EntityTrait, IntoActiveModel, PaginatorTrait,
-    QueryFilter, QueryOrder, Select,
-};
+use sea_orm::{ActiveModelTrait, ConnectionTrait, IntoActiveModel, PaginatorTrait, QueryOrder};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::mutations::{ChangeKind, commit_change, delete_restaurant_rows};
 use super::profile::{RestaurantRequest, check_completeness, check_references};
-use super::queries::find_owned_restaurant;
+use super::queries::{find_owned_restaurant, select_owned_restaurants};
 use super::staff_types::{ProfileDetails, RestaurantOverview};
 use crate::auth::Manager;
+use crate::auth::users::ensure_user_exists;
 use crate::entities::restaurant::{self, RestaurantStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{PathId, ValidJson};
@@ -77,6 +75,7 @@ pub async fn create_restaurant(
     ValidJson(request): ValidJson<RestaurantRequest>,
 ) -> ApiResult<(StatusCode, Json<ManagerRestaurant>)> {
     let transaction = state.database.begin_write().await?;
+    ensure_user_exists(&transaction, manager.id).await?;
     let owned_count = select_owned_restaurants(manager.id)
         .count(&transaction)
         .await?;
@@ -224,10 +223,6 @@ fn mark_pending(restaurant: &mut restaurant::Model, now: DateTime<Utc>) {
     restaurant.status = RestaurantStatus::Pending;
     restaurant.submitted_at = Some(now);
     restaurant.reject_reason = None;
-}
-
-fn select_owned_restaurants(owner_id: Uuid) -> Select<restaurant::Entity> {
-    restaurant::Entity::find().filter(restaurant::Column::OwnerId.eq(owner_id))
 }
 
 async fn load_manager_views(

@@ -10,6 +10,10 @@ pub fn select_approved_restaurants() -> Select<restaurant::Entity> {
     restaurant::Entity::find().filter(restaurant::Column::Status.eq(RestaurantStatus::Approved))
 }
 
+pub fn select_owned_restaurants(owner_id: Uuid) -> Select<restaurant::Entity> {
+    restaurant::Entity::find().filter(restaurant::Column::OwnerId.eq(owner_id))
+}
+
 /// Finds a restaurant of any status and owner.
 pub async fn find_restaurant(
     database: &impl ConnectionTrait,

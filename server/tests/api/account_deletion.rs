@@ -1,8 +1,10 @@
 use axum_test::{TestResponse, TestServer};
+use image::{ImageFormat, RgbImage};
 use piyola_server::entities::user::Role;
 use serde_json::json;
+use tokio::io::{AsyncReadExt, AsyncWriteExt};
 
-use crate::support::{PASSWORD, ProblemAssertions, TestApp, read_json};
+use crate::support::{PASSWORD, ProblemAssertions, TestApp, encode_image, read_json};
 
 async fn delete_account(client: &TestServer, password: &str) -> TestResponse {
     client
@@ -103,4 +105,27 @@ async fn wrong_passwords_count_as_failed_logins() {
     delete_account(&manager.client, PASSWORD)
         .await
         .assert_problem(429, "rate_limited");
+}
+
+#[tokio::test]
+async fn write_authenticated_before_the_deletion_is_unauthorized() {
+    let app = TestApp::new().await;
+    let server = app.start_http_server();
+    let profile = json!({ "name": "Chinor" }).to_string().into_bytes();
+    let photo = encode_image(RgbImage::new(8, 8), ImageFormat::Png);
+
+    for (path, body) in [
+        ("/manager/restaurants", profile),
+        ("/manager/photos", photo),
+    ] {
+        let manager = app.create_user(Role::Manager).await;
+        let mut stream = manager.start_post(&server, path, body.len()).await;
+        delete_account(&manager.client, PASSWORD).await;
+
+        stream.write_all(&body).await.unwrap();
+
+        let mut status_line = [0; 12];
+        stream.read_exact(&mut status_line).await.unwrap();
+        assert_eq!(str::from_utf8(&status_line), Ok("HTTP/1.1 401"), "{path}");
+    }
 }

@@ -5,6 +5,7 @@ mod clock;
 mod event_client;
 mod json;
 mod mail;
+mod partial_request;
 mod photos;
 mod query_log;
 mod restaurants;
