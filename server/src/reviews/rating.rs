@@ -48,9 +48,9 @@ pub fn adjust_rating(restaurant: &restaurant::Model, stars: i32, count: i32) -> 
 mod tests {
     use proptest::array::uniform5;
     use proptest::prelude::*;
-    use proptest::test_runner::RngSeed;
 
     use super::*;
+    use crate::property_tests::build_seeded_config;
 
     /// Small counts reach the rounding boundaries; large ones would overflow 32-bit sums.
     fn generate_counts() -> impl Strategy<Value = [i32; 5]> {
@@ -59,11 +59,7 @@ mod tests {
     }
 
     proptest! {
-        #![proptest_config(ProptestConfig {
-            rng_seed: RngSeed::Fixed(1),
-            failure_persistence: None,
-            ..ProptestConfig::default()
-        })]
+        #![proptest_config(build_seeded_config())]
 
         #[test]
         fn average_is_the_nearest_tenth_with_ties_rounded_up(counts in generate_counts()) {
