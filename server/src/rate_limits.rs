@@ -1,28 +1,35 @@
 //! Rate limits, held in memory only.
 
+use std::collections::VecDeque;
 use std::hash::Hash;
-use std::num::NonZeroU32;
 use std::sync::Arc;
 use std::time::Duration;
 
-use chrono::DateTime;
-use governor::clock::Clock as _;
-use governor::middleware::NoOpMiddleware;
-use governor::state::{InMemoryState, NotKeyed};
-use governor::{Quota, RateLimiter};
+use chrono::{DateTime, Utc};
 use moka::future::Cache;
 use moka::policy::EvictionPolicy;
+use tokio::sync::Mutex;
 
 use crate::client_address::ClientAddress;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 
-/// 10 per 15 minutes.
-const FAILED_LOGIN_QUOTA: Quota =
-    Quota::per_hour(NonZeroU32::new(40).unwrap()).allow_burst(NonZeroU32::new(10).unwrap());
-const MAILED_CODE_QUOTA: Quota = Quota::per_hour(NonZeroU32::new(5).unwrap());
+const FAILED_LOGIN_QUOTA: Quota = Quota {
+    max_count: 10,
+    window: Duration::from_mins(15),
+};
+const MAILED_CODE_QUOTA: Quota = Quota {
+    max_count: 5,
+    window: Duration::from_hours(1),
+};
 const MAX_KEY_COUNT: u64 = 50_000;
+
+/// At most `max_count` uses in any period as long as `window`.
+struct Quota {
+    max_count: usize,
+    window: Duration,
+}
 
 pub struct RateLimits {
     pub anonymous_writes: KeyedLimiter<ClientAddress>,
@@ -34,7 +41,10 @@ pub struct RateLimits {
 
 impl RateLimits {
     pub fn new(config: &Config, clock: &Arc<dyn Clock>) -> Self {
-        let write_quota = Quota::per_minute(config.rate_limit_per_minute);
+        let write_quota = Quota {
+            max_count: config.rate_limit_per_minute.get() as usize,
+            window: Duration::from_mins(1),
+        };
         Self {
             anonymous_writes: KeyedLimiter::new(write_quota, clock),
             failed_logins: KeyedLimiter::new(FAILED_LOGIN_QUOTA, clock),
@@ -43,55 +53,47 @@ impl RateLimits {
     }
 }
 
-type Limiter = RateLimiter<NotKeyed, InMemoryState, LimiterClock, NoOpMiddleware<Duration>>;
+/// When each counted use leaves the window, earliest first.
+type ExpiryTimes = VecDeque<DateTime<Utc>>;
 
-/// One token bucket per key. They live in a cache because governor's own keyed store has no bound.
+/// One sliding window per key. A token bucket would admit up to twice the quota in one window.
 pub struct KeyedLimiter<Key> {
     quota: Quota,
-    clock: LimiterClock,
-    limiters: Cache<Key, Arc<Limiter>>,
+    clock: Arc<dyn Clock>,
+    expiry_times_by_key: Cache<Key, Arc<Mutex<ExpiryTimes>>>,
 }
 
 impl<Key: Hash + Eq + Send + Sync + 'static> KeyedLimiter<Key> {
     fn new(quota: Quota, clock: &Arc<dyn Clock>) -> Self {
         Self {
-            quota,
-            clock: LimiterClock(Arc::clone(clock)),
-            limiters: Cache::builder()
+            clock: Arc::clone(clock),
+            expiry_times_by_key: Cache::builder()
                 .max_capacity(MAX_KEY_COUNT)
                 .eviction_policy(EvictionPolicy::lru())
-                .time_to_idle(quota.burst_size_replenished_in())
+                .time_to_idle(quota.window)
                 .build(),
+            quota,
         }
     }
 
     /// Counts one use of `key`, or fails with `RateLimited`.
     pub async fn consume_quota(&self, key: Key) -> ApiResult<()> {
-        let new_limiter =
-            async { Arc::new(Limiter::direct_with_clock(self.quota, self.clock.clone())) };
-        let limiter = self.limiters.get_with(key, new_limiter).await;
-        limiter.check().map_err(|not_until| {
-            let wait_time = not_until.wait_time_from(self.clock.now());
-            ApiError::RateLimited {
-                retry_after_seconds: wait_time.as_secs_f64().ceil().max(1.0) as u64,
-            }
-        })
+        let entry = self.expiry_times_by_key.entry(key).or_default().await;
+        let mut expiry_times = entry.value().lock().await;
+        let now = self.clock.now();
+        while expiry_times.front().is_some_and(|&time| time <= now) {
+            expiry_times.pop_front();
+        }
+        if expiry_times.len() >= self.quota.max_count {
+            return Err(ApiError::RateLimited {
+                retry_after_seconds: (expiry_times[0] - now).as_seconds_f64().ceil() as u64,
+            });
+        }
+        expiry_times.push_back(now + self.quota.window);
+        Ok(())
     }
 
     pub async fn reset_quota(&self, key: &Key) {
-        self.limiters.invalidate(key).await;
-    }
-}
-
-/// Presents the server's clock to governor.
-#[derive(Clone)]
-struct LimiterClock(Arc<dyn Clock>);
-
-impl governor::clock::Clock for LimiterClock {
-    type Instant = Duration;
-
-    fn now(&self) -> Duration {
-        let since_epoch = self.0.now() - DateTime::UNIX_EPOCH;
-        since_epoch.to_std().unwrap_or_default()
+        self.expiry_times_by_key.invalidate(key).await;
     }
 }

@@ -3,16 +3,15 @@
 use std::io::Cursor;
 
 use image::imageops::FilterType;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage, Rgba};
-use jpeg_encoder::{ColorType, Encoder};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, RgbImage, Rgba};
 use moxcms::{ColorProfile, DataColorSpace, Layout, TransformOptions};
+use piyola_jpeg::{decode_jpeg, encode_jpeg};
 use serde::Deserialize;
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult};
 use crate::limits::PHOTO_MAX_MEGAPIXELS;
 
-const JPEG_QUALITY: u8 = 75;
 const PIXEL_MAX_COUNT: u64 = PHOTO_MAX_MEGAPIXELS as u64 * 1_000_000;
 /// Lowers the pixel limit for images with 16 bits per channel.
 const DECODED_MAX_BYTES: u64 = PIXEL_MAX_COUNT * 4;
@@ -69,19 +68,15 @@ pub fn encode_sizes(upload: &[u8]) -> ApiResult<PhotoFiles> {
     let medium = shrink_image(large.clone(), PhotoSize::Medium.get_max_side());
     let small = shrink_image(medium.clone(), PhotoSize::Small.get_max_side());
     Ok(PhotoFiles {
-        small: encode_jpeg(&small)?,
-        medium: encode_jpeg(&medium)?,
-        large: encode_jpeg(&large)?,
+        small: encode_image(&small)?,
+        medium: encode_image(&medium)?,
+        large: encode_image(&large)?,
     })
 }
 
-/// Unlike the encoder of `image`, this one subsamples chroma, which saves a quarter of the bytes.
-fn encode_jpeg(image: &DynamicImage) -> anyhow::Result<Vec<u8>> {
+fn encode_image(image: &DynamicImage) -> anyhow::Result<Vec<u8>> {
     let (width, height) = (image.width().try_into()?, image.height().try_into()?);
-    let mut jpeg = Vec::new();
-    let encoder = Encoder::new(&mut jpeg, JPEG_QUALITY);
-    encoder.encode(&image.to_rgb8(), width, height, ColorType::Rgb)?;
-    Ok(jpeg)
+    Ok(encode_jpeg(&image.to_rgb8(), width, height)?)
 }
 
 /// Returns an upright, opaque sRGB image that fits the large size.
@@ -91,6 +86,7 @@ fn decode_upload(upload: &[u8]) -> ApiResult<DynamicImage> {
         return Err(ApiError::HeifNotSupported);
     }
     let reader = ImageReader::new(Cursor::new(upload)).with_guessed_format()?;
+    let is_jpeg = reader.format() == Some(ImageFormat::Jpeg);
     let mut decoder = reader.into_decoder().map_err(convert_decoding_error)?;
     let (width, height) = decoder.dimensions();
     let pixel_count = u64::from(width) * u64::from(height);
@@ -99,7 +95,16 @@ fn decode_upload(upload: &[u8]) -> ApiResult<DynamicImage> {
     }
     let orientation = decoder.orientation().map_err(convert_decoding_error)?;
     let icc_profile = decoder.icc_profile().map_err(convert_decoding_error)?;
-    let image = DynamicImage::from_decoder(decoder).map_err(convert_decoding_error)?;
+    let image = if is_jpeg {
+        // `decoder` would accept a truncated file and fill in its missing rows.
+        decode_jpeg(upload)
+            .ok()
+            .and_then(|pixels| RgbImage::from_raw(width, height, pixels))
+            .ok_or(ApiError::UnsupportedImage)?
+            .into()
+    } else {
+        DynamicImage::from_decoder(decoder).map_err(convert_decoding_error)?
+    };
 
     let pixels = shrink_image(flatten_alpha(image), PhotoSize::Large.get_max_side()).into_rgb8();
     let srgb_pixels = icc_profile.and_then(|profile| convert_to_srgb(&pixels, &profile));

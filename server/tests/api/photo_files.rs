@@ -1,7 +1,7 @@
 use axum::http::header::{CACHE_CONTROL, IF_UNMODIFIED_SINCE, RANGE};
 use axum_test::TestResponse;
 use image::codecs::jpeg::JpegEncoder;
-use image::{ImageEncoder, ImageFormat, Rgb, RgbImage, Rgba, RgbaImage};
+use image::{GrayImage, ImageEncoder, ImageFormat, Luma, Rgb, RgbImage, Rgba, RgbaImage};
 use moxcms::ColorProfile;
 use piyola_server::entities::user::Role;
 use piyola_server::limits::PHOTO_MAX_BYTES;
@@ -174,6 +174,39 @@ async fn file_that_is_no_supported_image_is_refused() {
         let response = post_file(&app, file.to_vec()).await;
         response.assert_problem(415, "unsupported_image");
     }
+}
+
+#[tokio::test]
+async fn truncated_jpeg_is_refused() {
+    let app = TestApp::new().await;
+    let image = RgbImage::from_fn(128, 128, |x, y| Rgb([(x * y) as u8; 3]));
+    let mut file = encode_image(image, ImageFormat::Jpeg);
+    file.truncate(file.len() * 9 / 10);
+
+    let response = post_file(&app, file).await;
+
+    response.assert_problem(415, "unsupported_image");
+}
+
+#[tokio::test]
+async fn jpeg_with_trailing_data_is_accepted() {
+    let app = TestApp::new().await;
+    let mut file = encode_two_colour_jpeg(|_| ());
+    file.extend(b"the video of a motion photo");
+
+    let image = decode_jpeg(&convert_file(&app, file).await);
+
+    assert_colour(image[(28, 12)], BLUE);
+}
+
+#[tokio::test]
+async fn greyscale_jpeg_keeps_its_brightness() {
+    let app = TestApp::new().await;
+    let file = encode_image(GrayImage::from_pixel(24, 16, Luma([90])), ImageFormat::Jpeg);
+
+    let image = decode_jpeg(&convert_file(&app, file).await);
+
+    assert_colour(image[(20, 12)], [90; 3]);
 }
 
 #[tokio::test]
