@@ -7,15 +7,17 @@ import { createNavigationTheme } from '../config/libraryThemes';
 import { useTheme } from '../context/ThemeContext';
 import { useSessionStore, useSettingsStore } from '../hooks/useStores';
 import { accountRoutes } from './accountRoutes';
-import { curatorRoutes } from './curatorRoutes';
 import { dinerRoutes } from './dinerRoutes';
-import { managerRoutes } from './managerRoutes';
 import { useSignInPrompt } from './useSignInPrompt';
 
 const Stack = createStackNavigator();
 
 const ONBOARDING_ROUTES = [{ name: 'Onboarding', component: OnboardingScreen }];
-const ROUTES_BY_ROLE = { manager: managerRoutes, curator: curatorRoutes };
+/** These screens and their libraries are not imported, so that a diner's launch skips them. */
+const ROUTE_LOADERS_BY_ROLE = {
+  manager: () => require('./managerRoutes').managerRoutes,
+  curator: () => require('./curatorRoutes').curatorRoutes,
+};
 
 export function RootNavigator() {
   const theme = useTheme();
@@ -28,7 +30,7 @@ export function RootNavigator() {
 
   // A screen leaves the stack when it leaves this list (sign-out) or its key changes (another user).
   const userRoutes = user
-    ? ROUTES_BY_ROLE[user.role].map((route) => ({ ...route, navigationKey: user.id }))
+    ? ROUTE_LOADERS_BY_ROLE[user.role]().map((route) => ({ ...route, navigationKey: user.id }))
     : [];
   const routes = isOnboarded
     ? [...dinerRoutes, ...accountRoutes, ...userRoutes]

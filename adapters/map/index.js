@@ -1,6 +1,4 @@
 import { Platform } from 'react-native';
-import { NativeMap } from './NativeMap';
-import { WebViewMap } from './WebViewMap';
 
 /**
  * @typedef {{lat: number, lng: number}} Position
@@ -29,6 +27,12 @@ import { WebViewMap } from './WebViewMap';
 /**
  * react-native-maps needs a Google Maps key on Android, so a WebView draws the map there.
  *
- * @type {import('react').ComponentType<MapViewProps>}
+ * @param {MapViewProps} props
  */
-export const MapView = Platform.OS === 'ios' ? NativeMap : WebViewMap;
+export function MapView(props) {
+  // Unlike imports, these calls leave the other platform's map out of the bundle, and this one out
+  // of the launch.
+  const PlatformMap =
+    Platform.OS === 'ios' ? require('./NativeMap').NativeMap : require('./WebViewMap').WebViewMap;
+  return <PlatformMap {...props} />;
+}

@@ -1,4 +1,7 @@
 import { VALID_PASSWORD } from '../../dev/fakeServer/accountRoutes';
+// The app loads these at sign-in, where Jest's transform of them would count toward a timeout.
+import '../../navigation/curatorRoutes';
+import '../../navigation/managerRoutes';
 import { fillField, openTab, pressButton } from './interactions';
 
 /** Opens the Dashboard or the Curator Queue of an app that was launched with a `role`. */
