@@ -1,6 +1,7 @@
 //! The photo files: one directory per photo, with one file per size.
 
 use std::collections::BTreeSet;
+use std::ops::RangeInclusive;
 use std::path::{Path, PathBuf};
 use std::time::SystemTime;
 use std::{fs, io};
@@ -49,12 +50,12 @@ impl PhotoStore {
         }
     }
 
-    /// Returns the ids outside `stored_ids` whose directory has not changed since `cutoff_time`.
+    /// Returns the ids outside `stored_ids` whose directory last changed within `time_range`.
     /// A crash between writing or deleting a photo's files and its row leaves such a directory.
     pub async fn find_orphan_ids(
         &self,
         stored_ids: &BTreeSet<Uuid>,
-        cutoff_time: SystemTime,
+        time_range: RangeInclusive<SystemTime>,
     ) -> io::Result<Vec<Uuid>> {
         let mut orphan_ids = Vec::new();
         let mut entries = tokio::fs::read_dir(&self.directory).await?;
@@ -63,7 +64,7 @@ impl PhotoStore {
             if let Ok(id) = entry.file_name().to_string_lossy().parse::<Uuid>()
                 && !stored_ids.contains(&id)
                 && let Ok(metadata) = entry.metadata().await
-                && metadata.modified()? <= cutoff_time
+                && time_range.contains(&metadata.modified()?)
             {
                 orphan_ids.push(id);
             }

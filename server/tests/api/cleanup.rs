@@ -122,3 +122,15 @@ async fn only_photo_directories_without_a_row_for_7_days_are_deleted() {
     assert!(cover_directory.exists());
     assert!(unrelated_directory.exists());
 }
+
+#[tokio::test]
+async fn photo_directories_older_than_the_database_are_kept() {
+    let app = TestApp::new().await;
+    let directory = touch_photo_directory(&app, &Uuid::new_v4().to_string());
+    app.clock.advance_by(TimeDelta::days(30));
+    app.create_draft(json!({})).await;
+
+    clean_up_a_second_later(&app).await;
+
+    assert!(directory.exists());
+}
