@@ -1,14 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme } from '../context/ThemeContext';
 import { useIosAnnouncement } from '../hooks/useIosAnnouncement';
 import { Notice } from './Notice';
+
+/** At font scale 1, a narrower window would break the longest word of two buttons in a row. */
+const ROW_MIN_WIDTH = 300;
 
 /** Holds a screen's main button, and an optional secondary one of equal width before it. */
 export function BottomBar({ primaryButton, secondaryButton, errorMessage, ...props }) {
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { fontScale, width } = useWindowDimensions();
+  const isRow = width >= ROW_MIN_WIDTH * fontScale;
   useIosAnnouncement(errorMessage);
 
   return (
@@ -16,9 +21,9 @@ export function BottomBar({ primaryButton, secondaryButton, errorMessage, ...pro
       {errorMessage ? (
         <Notice role="alert" icon="alert-circle-outline" message={errorMessage} />
       ) : null}
-      <View style={styles.buttons}>
-        {secondaryButton && <View style={styles.cell}>{secondaryButton}</View>}
-        <View style={styles.cell}>{primaryButton}</View>
+      <View style={[styles.buttons, isRow && styles.row]}>
+        {secondaryButton && <View style={isRow && styles.cell}>{secondaryButton}</View>}
+        <View style={isRow && styles.cell}>{primaryButton}</View>
       </View>
     </View>
   );
@@ -34,6 +39,7 @@ const createStyles = ({ colors, spacing }) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    buttons: { flexDirection: 'row', gap: spacing.sm },
+    buttons: { gap: spacing.sm },
+    row: { flexDirection: 'row' },
     cell: { flex: 1 },
   });
