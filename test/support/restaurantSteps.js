@@ -1,6 +1,9 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { buildQuestion, buildQuestionnaire } from '../../dev/fakeServer/builders';
 import { fillField, openTab, pressButton } from './interactions';
 import { createTestApp } from './testApp';
+
+export const ALREADY_RATED = 'You already rated this place today';
 
 /**
  * Prepares an app whose guide holds one restaurant. `openRestaurant(tabName)` launches or restarts
@@ -30,4 +33,12 @@ export async function sendReview({ stars = 4, comment } = {}) {
   await chooseStars(stars);
   if (comment) await fillField('Comment', comment);
   await pressButton('Send review');
+}
+
+export async function openRateScreen(questions = []) {
+  const questionnaire = buildQuestionnaire({ questions: questions.map(buildQuestion) });
+  const app = await createRestaurantApp({ questionnaire });
+  await app.openRestaurant();
+  await pressButton('Rate this place');
+  return app;
 }

@@ -47,8 +47,7 @@ test('an uncached restaurant rejects offline', async () => {
 });
 
 test('an unchanged menu is revalidated without a body and gets a new fetch time', async () => {
-  const { adapters, getEntry, id, refreshRestaurant, runtime, server } =
-    await launchWithRestaurant();
+  const { adapters, getEntry, id, refreshRestaurant, runtime } = await launchWithRestaurant();
   const cachedRestaurant = await loadRestaurant(runtime, id);
   adapters.clock.advanceBy(5000);
 

@@ -1,0 +1,123 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '../../utils/tashkentTime';
+import { openTab, pressButton, pressDialogButton } from '../support/interactions';
+import { ALREADY_RATED, openRateScreen, sendReview } from '../support/restaurantSteps';
+
+test('a 409 shows that the place is already rated', async () => {
+  const { server } = await openRateScreen();
+  server.failRequests('POST /reviews', { status: 409, code: 'duplicate_review' });
+
+  await sendReview();
+
+  expect(await screen.findByText(ALREADY_RATED)).toBeOnTheScreen();
+});
+
+test('a review whose response was lost ends as exactly one review', async () => {
+  const { adapters, server } = await openRateScreen();
+  const endFault = server.dropResponses('POST /reviews');
+  await sendReview();
+  await screen.findByText('Will send when online');
+
+  endFault();
+  adapters.clock.advanceBy(5000);
+
+  expect(await screen.findByText(/Your review of Chinor Osh Markazi was sent/)).toBeOnTheScreen();
+  expect(server.database.reviews).toHaveLength(1);
+  expect(screen.queryByText(ALREADY_RATED)).toBeNull();
+});
+
+describe('a queued review', () => {
+  async function queueReview(startFault = (server) => server.dropRequests()) {
+    const app = await openRateScreen();
+    const endFault = startFault(app.server);
+    await sendReview({ comment: 'Tasty' });
+    await fireEventAsync.press(await screen.findByText('Will send when online'));
+    return { ...app, endFault };
+  }
+
+  async function openUnsentReviews(launch) {
+    await launch();
+    await openTab('Settings');
+    await pressButton(/Unsent reviews/);
+  }
+
+  test('shows in Reviews after a restart', async () => {
+    const { openRestaurant } = await queueReview();
+
+    await openRestaurant('Reviews');
+
+    expect(await screen.findByText('Tasty')).toBeOnTheScreen();
+    expect(screen.getByText('Will send when online')).toBeOnTheScreen();
+  });
+
+  test('is offered for editing instead of a second review', async () => {
+    await queueReview();
+
+    await pressButton('Rate this place');
+    await screen.findByText(ALREADY_RATED);
+    await pressButton('Edit review');
+
+    expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Tasty');
+  });
+
+  test('is "Not sent" after 10 attempts, until Retry sends it', async () => {
+    const { adapters, server, endFault } = await queueReview((fakeServer) =>
+      fakeServer.failRequests('POST /reviews'),
+    );
+    await openTab('Reviews');
+    const storedQueue = createStoredValue(adapters.keyValueStore, 'reviewQueue');
+    for (let attempts = 2; attempts <= 10; attempts += 1) {
+      adapters.clock.advanceBy(5 * MINUTE_MS);
+      await waitFor(async () =>
+        expect(await storedQueue.read()).toMatchObject({ pendingReviews: [{ attempts }] }),
+      );
+    }
+    await screen.findByText('Not sent');
+    expect(screen.getByText(/The server has a problem/)).toBeOnTheScreen();
+
+    endFault();
+    await pressButton('Retry');
+
+    await waitFor(() => expect(server.database.reviews).toMatchObject([{ comment: 'Tasty' }]));
+  });
+
+  test('can be edited from Settings', async () => {
+    const { server, launch, endFault } = await queueReview();
+    await openUnsentReviews(launch);
+
+    await pressButton('Edit');
+    endFault();
+    await sendReview({ stars: 2 });
+
+    await waitFor(() =>
+      expect(server.database.reviews).toMatchObject([{ stars: 2, comment: 'Tasty' }]),
+    );
+  });
+
+  test('can be deleted from Settings', async () => {
+    const { launch } = await queueReview();
+    await openUnsentReviews(launch);
+
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  });
+
+  test('returns after a failed read of the queue', async () => {
+    const { adapters, launch } = await queueReview();
+    const { getItem } = adapters.keyValueStore;
+    const failingRead = jest
+      .spyOn(adapters.keyValueStore, 'getItem')
+      .mockImplementation((key) =>
+        key === 'reviewQueue' ? Promise.reject(new Error('database is locked')) : getItem(key),
+      );
+    await openUnsentReviews(launch);
+    await screen.findByText(/Nothing has been deleted/);
+
+    failingRead.mockRestore();
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Tasty')).toBeOnTheScreen();
+  });
+});
