@@ -3,6 +3,7 @@
 use axum::Router;
 use axum::http::{HeaderValue, header};
 use axum::middleware::{from_fn, from_fn_with_state, map_request};
+use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::CompressionLayer;
 use tower_http::cors::{AllowOrigin, Any, CorsLayer};
@@ -47,23 +48,26 @@ pub fn build_router(state: SharedState) -> Router {
     apply_middleware(build_api_routes().into(), state)
 }
 
-/// A request passes through the layers from the last to the first.
+/// A request passes through the layers from the first to the last.
 pub fn apply_middleware(routes: Router<SharedState>, state: SharedState) -> Router {
-    routes
-        .fallback(async || ApiError::NotFound)
-        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+    // One stack, because each `Router::layer` call adds a box that is cloned for every request.
+    let layers = ServiceBuilder::new()
+        .layer(build_cors_layer(&state.config))
+        .layer(from_fn(log_request))
+        .layer(CatchPanicLayer::custom(convert_panic))
+        .layer(from_fn_with_state(state.clone(), limit_anonymous_writes))
+        .layer(from_fn_with_state(state.clone(), limit_upload_memory))
+        .layer(map_request(normalize_accept_encoding))
+        .layer(CompressionLayer::new())
         // Without this header, a phone's HTTP cache keeps private responses on disk after sign-out.
         .layer(SetResponseHeaderLayer::if_not_present(
             header::CACHE_CONTROL,
             HeaderValue::from_static("no-store"),
-        ))
-        .layer(CompressionLayer::new())
-        .layer(map_request(normalize_accept_encoding))
-        .layer(from_fn_with_state(state.clone(), limit_upload_memory))
-        .layer(from_fn_with_state(state.clone(), limit_anonymous_writes))
-        .layer(CatchPanicLayer::custom(convert_panic))
-        .layer(from_fn(log_request))
-        .layer(build_cors_layer(&state.config))
+        ));
+    routes
+        .fallback(async || ApiError::NotFound)
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .layer(layers)
         .with_state(state)
 }
 
