@@ -23,7 +23,7 @@ use uuid::Uuid;
 use crate::error::{ApiError, ApiResult};
 use crate::state::SharedState;
 
-const CACHE_MAX_BYTES: u64 = 32 * 1024 * 1024;
+const CACHE_MAX_BYTES: u64 = 16 * 1024 * 1024;
 /// The approximate size of an entry's headers and of moka's bookkeeping.
 const ENTRY_OVERHEAD_BYTES: usize = 1536;
 
