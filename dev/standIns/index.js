@@ -20,6 +20,7 @@ import { linkSharer } from './linkSharer';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
 import { printer } from './printer';
+import './inactiveScreens.css';
 
 export const adapters = {
   appearance,

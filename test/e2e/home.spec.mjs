@@ -76,3 +76,14 @@ test('a dish typed in Cyrillic leads to the menu that has it in Latin', async ({
 
   await expect(page.getByRole('button', { name: 'Search the menu' })).toBeVisible();
 });
+
+test('Home mounts no further cards while a restaurant is open', async ({ openApp, page, t }) => {
+  const cards = page.getByTestId('restaurant-list').getByText(/^\d\.\d \(\d+\)$/);
+  await openApp();
+  await expect(cards.first()).toBeVisible();
+
+  await cards.first().click();
+  await clickButton(page, t('rate.title'));
+
+  expect(await cards.count()).toBeLessThan(12);
+});
