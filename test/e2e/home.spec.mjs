@@ -77,13 +77,14 @@ test('a dish typed in Cyrillic leads to the menu that has it in Latin', async ({
   await expect(page.getByRole('button', { name: 'Search the menu' })).toBeVisible();
 });
 
-test('Home mounts no further cards while a restaurant is open', async ({ openApp, page, t }) => {
-  const cards = page.getByTestId('restaurant-list').getByText(/^\d\.\d \(\d+\)$/);
+test('the Places list keeps its height while a restaurant is open', async ({ openApp, page }) => {
+  const list = page.getByTestId('restaurant-list');
+  const getListHeight = () => list.evaluate((element) => element.clientHeight);
   await openApp();
-  await expect(cards.first()).toBeVisible();
+  const visibleHeight = await getListHeight();
 
-  await cards.first().click();
-  await clickButton(page, t('rate.title'));
+  await page.getByRole('button', { name: 'Chinor Osh Markazi' }).first().click();
+  await expect(list).toBeHidden();
 
-  expect(await cards.count()).toBeLessThan(12);
+  expect(await getListHeight()).toBe(visibleHeight);
 });
