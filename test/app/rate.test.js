@@ -1,6 +1,5 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { buildQuestion, buildQuestionnaire } from '../../dev/fakeServer/builders';
-import { createStoredValue } from '../../services/storedValue';
 import { createTableStore } from '../../stores/tableStore';
 import { DAY_MS } from '../../utils/tashkentTime';
 import { fillField, openTab, pressButton, pressRadio } from '../support/interactions';

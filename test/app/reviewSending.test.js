@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createStoredValue } from '../../services/storedValue';
 import { MINUTE_MS } from '../../utils/tashkentTime';
 import { openTab, pressButton, pressDialogButton } from '../support/interactions';
 import { ALREADY_RATED, openRateScreen, sendReview } from '../support/restaurantSteps';
