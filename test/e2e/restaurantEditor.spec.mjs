@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { startDrag } from './support/editorSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import {
   addPhotos,
@@ -63,14 +64,9 @@ test('a photo dragged to the front becomes the cover', async ({ backend, openApp
   await openNewDraft({ openApp, page, t }, 'photos');
   await addPhotos(page, t, [await createPngFile(400, 300), await createPngFile(300, 400)]);
   const secondUrl = await getPhoto(page, 2).locator('img').getAttribute('src');
-  await getPhoto(page, 2).hover();
-  const target = await getPhoto(page, 1).boundingBox();
 
-  await page.mouse.down();
-  // The photo grows once the press has lasted long enough to start a drag.
-  await expect
-    .poll(async () => (await getPhoto(page, 2).boundingBox()).width)
-    .toBeGreaterThan(target.width + 1);
+  await startDrag(page, getPhoto(page, 2));
+  const target = await getPhoto(page, 1).boundingBox();
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 10 });
   await expect.poll(async () => (await getPhoto(page, 1).boundingBox()).x).not.toBe(target.x);
   await page.mouse.up();

@@ -7,17 +7,27 @@ export function getDragHandle(page, t, name) {
   return page.getByRole('button', { name: t('common.move.handle', { name }), exact: true });
 }
 
-/** Holds the handle for as long as a finger's tap lasts. */
-export function tapDragHandle(page, t, name) {
-  return getDragHandle(page, t, name).click({ delay: 100 });
+/** Presses `element` of a sortable entry and holds it until the entry has grown for the drag. */
+export async function startDrag(page, element) {
+  // A sortable grid ignores presses until it has positioned its entries, 100 ms after mounting.
+  const entry = element.locator('xpath=ancestor::*[contains(@style, "position:")][1]');
+  await expect(entry).toHaveCSS('position', 'absolute');
+  await element.hover();
+  const { width } = await element.boundingBox();
+  await page.mouse.down();
+  await expect.poll(async () => (await element.boundingBox()).width).toBeGreaterThan(width * 1.01);
+}
+
+export async function tapDragHandle(page, t, name) {
+  await startDrag(page, getDragHandle(page, t, name));
+  await page.mouse.up();
 }
 
 /** Drags the entry `name` onto the entry `targetName`, and drops it once that has made room. */
 export async function dragEntry(page, t, name, targetName) {
   const targetHandle = getDragHandle(page, t, targetName);
-  await getDragHandle(page, t, name).hover();
+  await startDrag(page, getDragHandle(page, t, name));
   const { x, y, width, height } = await targetHandle.boundingBox();
-  await page.mouse.down();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 40 });
   await expect.poll(async () => (await targetHandle.boundingBox()).y).not.toBe(y);
   await page.mouse.up();
