@@ -17,8 +17,11 @@ test('a write replaces an existing file', async () => {
   expect(await fileStore.readText('cities/name.txt')).toBe('Хива');
 });
 
-test('a missing file has no text and no URI', async () => {
+test('a missing file has no text', async () => {
   expect(await fileStore.readText('cities/missing.txt')).toBeNull();
+});
+
+test('a missing file has no URI', () => {
   expect(fileStore.findUri('cities/missing.txt')).toBeNull();
 });
 

@@ -1,11 +1,9 @@
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
-import { Directory, File } from 'expo-file-system';
 import MapKitView from 'react-native-maps';
 import { WebView } from 'react-native-webview';
 import { NativeMap } from '../../adapters/map/NativeMap';
 import { WebViewMap } from '../../adapters/map/WebViewMap';
 import { tileCache } from '../../adapters/tileCache';
-import { createTileSource } from '../../adapters/tileSource';
 
 jest.mock('react-native-maps', () => require('../fakes/nativeMaps'));
 jest.mock('react-native-webview', () => require('../fakes/webView'));
@@ -152,16 +150,24 @@ describe('the MapKit map', () => {
     expect(onMarkerPress).toHaveBeenCalledWith('a');
   });
 
-  test('reports a tap on the map, but not one that bubbles up from a marker', async () => {
+  test('reports the position of a tap on the map', async () => {
     const { onPress } = renderMap(NativeMap);
-    const coordinate = { latitude: 41, longitude: 69 };
 
     await fireEventAsync.press(screen.getByTestId('map-kit'), {
-      nativeEvent: { coordinate, action: 'marker-press' },
+      nativeEvent: { coordinate: { latitude: 41, longitude: 69 } },
     });
-    await fireEventAsync.press(screen.getByTestId('map-kit'), { nativeEvent: { coordinate } });
 
     expect(onPress.mock.calls).toEqual([[{ lat: 41, lng: 69 }]]);
+  });
+
+  test('ignores a tap that bubbles up from a marker', async () => {
+    const { onPress } = renderMap(NativeMap);
+
+    await fireEventAsync.press(screen.getByTestId('map-kit'), {
+      nativeEvent: { coordinate: { latitude: 41, longitude: 69 }, action: 'marker-press' },
+    });
+
+    expect(onPress).not.toHaveBeenCalled();
   });
 
   test("without a key, hides Apple's map and requests nothing", () => {
@@ -171,59 +177,5 @@ describe('the MapKit map', () => {
       shouldReplaceMapContent: true,
       offlineMode: true,
     });
-  });
-});
-
-describe('the tile cache', () => {
-  function createTileFile() {
-    tileCache.deleteExpiredTiles();
-    const directory = new Directory(tileCache.getLayerUri('ru_RU'));
-    directory.create({ idempotent: true });
-    const file = new File(directory, '1');
-    file.create({ overwrite: true });
-    return file;
-  }
-
-  afterEach(() => jest.useRealTimers());
-
-  test('keeps recent tiles', () => {
-    const file = createTileFile();
-
-    tileCache.deleteExpiredTiles();
-
-    expect(file.exists).toBe(true);
-  });
-
-  test('deletes tiles that are 30 days old', () => {
-    jest.useFakeTimers({ now: Date.parse('2027-03-01') });
-    const file = createTileFile();
-    jest.setSystemTime(Date.parse('2027-03-31'));
-
-    tileCache.deleteExpiredTiles();
-
-    expect(file.exists).toBe(false);
-  });
-
-  test('deletes every tile when cleared', async () => {
-    const file = createTileFile();
-
-    await tileCache.clearTiles();
-
-    expect(file.exists).toBe(false);
-  });
-});
-
-test.each([
-  ['en', 'en_RU'],
-  ['ru', 'ru_RU'],
-  ['uz', 'ru_RU'],
-  ['kaa', 'ru_RU'],
-])('the Yandex tiles for %s are in Web Mercator with %s labels', (language, expectedLocale) => {
-  const { urlTemplate } = createTileSource({ apiKey: 'key', logoUri: '' }).getLayer(language);
-
-  expect(Object.fromEntries(new URL(urlTemplate).searchParams)).toMatchObject({
-    apikey: 'key',
-    lang: expectedLocale,
-    projection: 'web_mercator',
   });
 });

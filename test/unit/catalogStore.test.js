@@ -126,7 +126,7 @@ test.each(['catalog', 'catalogChunk:1'])('a corrupt %s value causes a full sync'
   expect(listNames(await launch())).toHaveLength(600);
 });
 
-test('the chunks beside a lost one are still listed offline', async () => {
+test('after the loss of one chunk, the others are still listed offline', async () => {
   const { adapters, database, launch, launchOffline } = await createTestRuntime();
   addRestaurants(database, 600);
   await launch();
@@ -147,16 +147,30 @@ test('after the server is restored from a backup, the catalog is replaced', asyn
   expect(listNames(await launchOffline())).toEqual(['Oshxona 0']);
 });
 
-test('clearing the catalog does not wait for a stalled sync', async () => {
-  const { database, launch, server } = await createTestRuntime();
-  database.addRestaurant();
-  const runtime = await launch();
-  server.delayRequests(CHANGES_ROUTE);
-  syncCatalog(runtime);
-  await waitUntil(() => expect(server.findRequests(CHANGES_ROUTE)).toHaveLength(2));
+describe('clearing the catalog during a stalled sync', () => {
+  async function startStalledSync() {
+    const { database, launch, server } = await createTestRuntime();
+    database.addRestaurant();
+    const runtime = await launch();
+    server.delayRequests(CHANGES_ROUTE);
+    syncCatalog(runtime);
+    await waitUntil(() => expect(server.findRequests(CHANGES_ROUTE)).toHaveLength(2));
+    return runtime;
+  }
 
-  await runtime.catalogStore.getState().clearCatalog();
+  test('does not wait for the response', async () => {
+    const runtime = await startStalledSync();
 
-  expect(listNames(runtime)).toEqual([]);
-  expect(runtime.connectionStore.getState().isOffline).toBe(false);
+    await runtime.catalogStore.getState().clearCatalog();
+
+    expect(listNames(runtime)).toEqual([]);
+  });
+
+  test('does not mark the app as offline', async () => {
+    const runtime = await startStalledSync();
+
+    await runtime.catalogStore.getState().clearCatalog();
+
+    expect(runtime.connectionStore.getState().isOffline).toBe(false);
+  });
 });

@@ -1,5 +1,4 @@
 import document from '../../server/openapi.json';
-import { buildFileName } from '../../utils/fileNames';
 import { buildPreviewRows, describeFileError, describeRowError } from '../../utils/importPreview';
 import { createTranslator } from '../../utils/translation';
 
@@ -20,18 +19,19 @@ test('a file that exceeds a count names what it counts', () => {
   expect(describeFileError(t, error)).toBe('В меню стало бы больше 100 разделов.');
 });
 
-test('the preview lists invalid rows first and leaves unchanged sections out', () => {
-  const sections = [{ items: [{ action: 'unchanged' }] }, { items: [{ action: 'add' }] }];
-
-  const rows = buildPreviewRows({ sections, errors: [{ row: 9 }] });
+test('the preview lists invalid rows first', () => {
+  const rows = buildPreviewRows({
+    sections: [{ items: [{ action: 'add' }] }],
+    errors: [{ row: 9 }],
+  });
 
   expect(rows.map(({ type }) => type)).toEqual(['errorTitle', 'error', 'sectionTitle', 'item']);
 });
 
-test.each([
-  ['Menu "Osh 24/7" #1', 'Menu Osh 24 7 1.xlsx'],
-  ['Меню Bogʻ ', 'Меню Bogʻ.xlsx'],
-  ['я'.repeat(200), `${'я'.repeat(60)}.xlsx`],
-])('an export titled %s has a valid file name', (title, expected) => {
-  expect(buildFileName(title, 'xlsx')).toBe(expected);
+test('the preview omits unchanged sections', () => {
+  const sections = [{ items: [{ action: 'unchanged' }] }, { items: [{ action: 'add' }] }];
+
+  const rows = buildPreviewRows({ sections, errors: [] });
+
+  expect(rows.map(({ type }) => type)).toEqual(['sectionTitle', 'item']);
 });

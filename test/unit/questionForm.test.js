@@ -33,8 +33,14 @@ test.each(STARTER_QUESTIONS)('the question $id is complete in every language', (
   expect(listCompleteLanguages(buildQuestionFormValues(question, 'en'))).toEqual(LANGUAGES);
 });
 
-test('blank translations are dropped and the others trimmed', () => {
-  const { prompt } = editQuestion(CHOICE, { prompt: { uz: ' Qaysi? ', ru: ' ' } });
+test('a blank translation is dropped', () => {
+  const { prompt } = editQuestion(CHOICE, { prompt: { uz: 'Qaysi?', ru: ' ' } });
+
+  expect(prompt).toEqual({ uz: 'Qaysi?' });
+});
+
+test('a translation is trimmed', () => {
+  const { prompt } = editQuestion(CHOICE, { prompt: { uz: ' Qaysi? ' } });
 
   expect(prompt).toEqual({ uz: 'Qaysi?' });
 });

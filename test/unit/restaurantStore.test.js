@@ -46,14 +46,22 @@ test('an uncached restaurant rejects offline', async () => {
   });
 });
 
-test('an unchanged menu is revalidated without a body and gets a new fetch time', async () => {
-  const { adapters, getEntry, id, refreshRestaurant, runtime } = await launchWithRestaurant();
+test('revalidating an unchanged menu keeps the cached object', async () => {
+  const { getEntry, id, refreshRestaurant, runtime } = await launchWithRestaurant();
   const cachedRestaurant = await loadRestaurant(runtime, id);
-  adapters.clock.advanceBy(5000);
 
   await refreshRestaurant(id);
 
   expect(getEntry().copy.restaurant).toBe(cachedRestaurant);
+});
+
+test('revalidating an unchanged menu updates its fetch time', async () => {
+  const { adapters, getEntry, id, refreshRestaurant, runtime } = await launchWithRestaurant();
+  await loadRestaurant(runtime, id);
+  adapters.clock.advanceBy(5000);
+
+  await refreshRestaurant(id);
+
   expect(getEntry().copy.fetchedAt).toBe(adapters.clock.now());
 });
 

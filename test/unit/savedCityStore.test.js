@@ -60,7 +60,7 @@ test('a city is fetched in pages', async () => {
   expect(runtime.savedCityStore.getState().savedCities[0].restaurantIds).toHaveLength(120);
 });
 
-test('an updated city wins over an older cached menu', async () => {
+test('an updated city takes precedence over an older cached menu', async () => {
   const { readDishNameOffline, replaceDish, restaurant, runtime } = await launchWithSavedCity();
   await runtime.restaurantStore.getState().refreshRestaurant(restaurant.id);
   replaceDish('Tuxum barak');
@@ -70,7 +70,7 @@ test('an updated city wins over an older cached menu', async () => {
   expect(await readDishNameOffline()).toBe('Tuxum barak');
 });
 
-test('a newer cached menu wins over the saved one', async () => {
+test('a newer cached menu takes precedence over the saved one', async () => {
   const { readDishNameOffline, replaceDish, restaurant, runtime } = await launchWithSavedCity();
   replaceDish('Tuxum barak');
 
@@ -193,7 +193,7 @@ describe('the search of stored menus', () => {
   });
 });
 
-test("a city's page has a minute to arrive on a slow connection", async () => {
+test("the request for a city's page has a 60-second timeout", async () => {
   const { runtime } = await launchWithSavedCity();
   const sendRequest = jest.spyOn(runtime.client, 'get');
 
