@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildItem, buildSection } from '../../dev/fakeServer/builders';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/useDebouncedText';
 import {
   fillField,
@@ -12,6 +11,7 @@ import {
 } from '../support/interactions';
 import { sendLiveEvent } from '../support/liveEvents';
 import { testLoadStates } from '../support/loadStates';
+import { buildMenu } from '../support/menus';
 import { openSignedInArea } from '../support/signedInArea';
 import { createTestApp } from '../support/testApp';
 
@@ -134,15 +134,26 @@ describe('pending restaurants', () => {
     expect(await screen.findByText('Bahor')).toBeOnTheScreen();
   });
 
-  test('a queue of 200 shows its total and mounts only the first cards', async () => {
-    const { server, openScreen } = await prepareQueue();
-    for (let index = 1; index < 200; index += 1)
-      server.database.addRestaurant({ status: 'pending' });
+  describe('a queue of 200', () => {
+    async function openLongQueue() {
+      const { server, openScreen } = await prepareQueue();
+      for (let index = 1; index < 200; index += 1) {
+        server.database.addRestaurant({ status: 'pending' });
+      }
+      await openScreen();
+    }
 
-    await openScreen();
+    test('shows its total', async () => {
+      await openLongQueue();
 
-    expect(await screen.findByText('Pending · 200')).toBeOnTheScreen();
-    expect((await screen.findAllByText('Approve')).length).toBeLessThan(25);
+      expect(await screen.findByText('Pending · 200')).toBeOnTheScreen();
+    });
+
+    test('mounts only the first cards', async () => {
+      await openLongQueue();
+
+      expect((await screen.findAllByText('Approve')).length).toBeLessThan(25);
+    });
   });
 });
 
@@ -164,9 +175,7 @@ describe('preview', () => {
   });
 
   test('the menu tab lists the dishes', async () => {
-    const { openScreen } = await preparePreview({
-      menu: [buildSection({ items: [buildItem({ name: 'Manti' })] })],
-    });
+    const { openScreen } = await preparePreview({ menu: buildMenu({ name: 'Manti' }) });
     await openScreen();
 
     await pressControl('tab', 'Menu · 1');

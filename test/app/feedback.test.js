@@ -102,6 +102,7 @@ test('a choice question shows the share of each translated option', async () => 
   );
 
   expect(await screen.findByLabelText('Food: 75%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Room: 25%')).toBeOnTheScreen();
 });
 
 test('a stars question shows its average', async () => {
@@ -188,17 +189,28 @@ test('a new review arrives live', async () => {
   expect(await screen.findByText('Just left')).toBeOnTheScreen();
 });
 
-test('the export covers the period and table on screen', async () => {
-  const { adapters, server, restaurantPath, table } = await openInboxWithTables();
-  await pressRadio('T5');
-  await screen.findByText('Cold tea');
+describe('the export', () => {
+  async function exportTableReviews() {
+    const app = await openInboxWithTables();
+    await pressRadio('T5');
+    await screen.findByText('Cold tea');
+    await pressButton('Export to Excel');
+    await waitFor(() => expect(app.adapters.fileSharer.shareBytes).toHaveBeenCalled());
+    return app;
+  }
 
-  await pressButton('Export to Excel');
+  test('covers the period and table on screen', async () => {
+    const { server, restaurantPath, table } = await exportTableReviews();
 
-  await waitFor(() => expect(adapters.fileSharer.shareBytes).toHaveBeenCalled());
-  const [{ fileName, bytes }] = adapters.fileSharer.shareBytes.mock.lastCall;
-  const [{ query }] = server.findRequests(`GET ${restaurantPath}/reviews/export`);
-  expect(query).toEqual({ periodDays: '30', tableId: table.id, language: 'en' });
-  expect(fileName).toBe('Feedback - 30 days - T5 - Anhor.xlsx');
-  expect(Buffer.from(bytes)).toEqual(REVIEW_WORKBOOK_BYTES);
+    const [{ query }] = server.findRequests(`GET ${restaurantPath}/reviews/export`);
+    expect(query).toEqual({ periodDays: '30', tableId: table.id, language: 'en' });
+  });
+
+  test('is shared as a workbook named after its filters', async () => {
+    const { adapters } = await exportTableReviews();
+
+    const [{ fileName, bytes }] = adapters.fileSharer.shareBytes.mock.lastCall;
+    expect(fileName).toBe('Feedback - 30 days - T5 - Anhor.xlsx');
+    expect(Buffer.from(bytes)).toEqual(REVIEW_WORKBOOK_BYTES);
+  });
 });

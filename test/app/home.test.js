@@ -143,12 +143,11 @@ describe('filters', () => {
     await expectCards(['Bodom']);
   });
 
-  test('a minimum rating includes its boundary and excludes unrated restaurants', async () => {
-    await openHome(
-      { name: 'Anor', ratingAvg: 3 },
-      { name: 'Bodom', ratingAvg: 2.9 },
-      { name: 'Gilos', ratingAvg: null, ratingCount: 0 },
-    );
+  test.each([
+    ['a rating just below it', { ratingAvg: 2.9 }],
+    ['an unrated restaurant', { ratingAvg: null, ratingCount: 0 }],
+  ])('a minimum rating excludes %s', async (_description, rating) => {
+    await openHome({ name: 'Anor', ratingAvg: 3 }, { name: 'Bodom', ...rating });
 
     await pressButton('Any rating');
     await pressRadio('3+');
@@ -156,17 +155,27 @@ describe('filters', () => {
     await expectCards(['Anor']);
   });
 
-  test('Open now follows the clock and excludes unknown hours', async () => {
-    const { advanceClock } = await openHome(
+  test('Open now excludes closed restaurants and those with unknown hours', async () => {
+    await openHome(
       { name: 'Anor', hours: buildDailyHours('09:00-12:01') },
       { name: 'Bodom', hours: buildDailyHours('12:01-20:00') },
       { name: 'Gilos', hours: null },
     );
 
     await toggleFilter('Open now');
+
     await expectCards(['Anor']);
+  });
+
+  test('Open now follows the clock', async () => {
+    const { advanceClock } = await openHome(
+      { name: 'Anor', hours: buildDailyHours('09:00-12:01') },
+      { name: 'Bodom', hours: buildDailyHours('12:01-20:00') },
+    );
+    await toggleFilter('Open now');
 
     await advanceClock(MINUTE_MS);
+
     await expectCards(['Bodom']);
   });
 
@@ -214,13 +223,20 @@ describe('Nearest', () => {
     return app;
   }
 
-  test('orders the cards by distance and shows it', async () => {
+  test('orders the cards by distance', async () => {
     await openHome(FAR_RESTAURANT, NEAR_RESTAURANT);
 
     await toggleFilter('Nearest');
 
     await expectCards(['Bodom', 'Anor']);
-    expect(screen.getByText(/· 850\sm$/)).toBeVisible();
+  });
+
+  test('shows the distance on each card', async () => {
+    await openHome(FAR_RESTAURANT, NEAR_RESTAURANT);
+
+    await toggleFilter('Nearest');
+
+    expect(await screen.findByText(/· 850\sm$/)).toBeVisible();
     expect(screen.getByText(/· 2\.4\skm$/)).toBeVisible();
   });
 
@@ -259,9 +275,9 @@ describe('search', () => {
     expect(server.findRequests('GET /restaurants')).toEqual([]);
   });
 
-  test('lists a dish match with its price below a name match', async () => {
+  test('lists a dish match below a name match', async () => {
     const { searchFor } = await openHome(
-      { name: 'Anor', menu: buildMenu({ name: 'Qovurma lagʻmon', priceUzs: 42_000 }) },
+      { name: 'Anor', menu: buildMenu({ name: 'Qovurma lagʻmon' }) },
       { name: 'Lagman Uyi' },
       { name: 'Bodom' },
     );
@@ -269,7 +285,15 @@ describe('search', () => {
     await searchFor('лагман');
 
     await expectCards(['Lagman Uyi', 'Anor']);
-    expect(screen.getByRole('button', { name: /Anor/ })).toHaveTextContent(
+  });
+
+  test('shows the matched dish with its price on the card', async () => {
+    const menu = buildMenu({ name: 'Qovurma lagʻmon', priceUzs: 42_000 });
+    const { searchFor } = await openHome({ name: 'Anor', menu });
+
+    await searchFor('лагман');
+
+    expect(await screen.findByRole('button', { name: /Anor/ })).toHaveTextContent(
       /Qovurma lagʻmon42\D+000\sso'm/,
     );
   });
@@ -285,20 +309,31 @@ describe('search', () => {
     await waitFor(() => expect(server.findRequests('GET /restaurants')[1].query.cursor).toBe('50'));
   });
 
-  test('uses the stored menus offline, and says so', async () => {
-    const menu = buildMenu({ name: 'Norin' });
-    const { adapters, searchFor, server } = await openHome(
-      { name: 'Anor', menu },
-      { name: 'Bodom', menu },
-    );
-    await fireEventAsync.press(screen.getAllByLabelText('Add to favourites')[1]);
-    await waitFor(() => expect(adapters.keyValueStore.entries.has('cacheIndex')).toBe(true));
-    server.dropRequests();
+  describe('offline', () => {
+    /** Both restaurants serve the dish, and only the menu of the favourite Bodom is stored. */
+    async function searchOffline() {
+      const menu = buildMenu({ name: 'Norin' });
+      const { adapters, searchFor, server } = await openHome(
+        { name: 'Anor', menu },
+        { name: 'Bodom', menu },
+      );
+      await fireEventAsync.press(screen.getAllByLabelText('Add to favourites')[1]);
+      await waitFor(() => expect(adapters.keyValueStore.entries.has('cacheIndex')).toBe(true));
+      server.dropRequests();
+      await searchFor('норин');
+    }
 
-    await searchFor('норин');
+    test('finds a dish in the stored menus', async () => {
+      await searchOffline();
 
-    await expectCards(['Bodom']);
-    expect(await screen.findByText(/only in the menus on this phone/)).toBeVisible();
+      await expectCards(['Bodom']);
+    });
+
+    test('says that only the stored menus were searched', async () => {
+      await searchOffline();
+
+      expect(await screen.findByText(/only in the menus on this phone/)).toBeVisible();
+    });
   });
 });
 

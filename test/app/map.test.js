@@ -105,7 +105,12 @@ describe('location', () => {
 
     await returnFromBackground(adapters);
 
-    await expectCenter(DINER_POSITION);
+    await waitFor(() =>
+      expect(getMapProps().markers).toMatchObject([
+        { kind: 'user', position: { lat: 41.3, lng: 69.3 } },
+      ]),
+    );
+    expect(getMapProps().camera.center).toEqual(DINER_POSITION);
   });
 
   test('the recentre button moves to the current position', async () => {

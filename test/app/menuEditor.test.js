@@ -7,7 +7,8 @@ import {
   pressRadio,
   returnFromBackground,
 } from '../support/interactions';
-import { createMenuEditorApp, launchMenuEditor, listStoredNames } from '../support/menuEditor';
+import { testLoadStates } from '../support/loadStates';
+import { launchMenuEditor, listStoredNames, prepareMenuEditor } from '../support/menuEditor';
 import { buildMenu, getFirstItem } from '../support/menus';
 import { activateDragHandle, listSortableNames } from '../support/sortableLists';
 
@@ -20,28 +21,13 @@ const buildLongMenu = (itemCount) =>
   buildMenu(...Array.from({ length: itemCount }, (_, index) => ({ name: `Taom ${index + 1}` })));
 
 describe('states', () => {
-  test('a skeleton shows while the menu loads', async () => {
-    const { server, path, openMenuEditor } = await createMenuEditorApp();
-    server.delayRequests(`GET ${path}/menu`);
-
-    await openMenuEditor();
-
-    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  testLoadStates({
+    prepareApp: prepareMenuEditor,
+    getRoute: ({ restaurantPath }) => `GET ${restaurantPath}/menu`,
+    contentText: 'Toʻy oshi',
   });
 
-  test('a failed load can be retried', async () => {
-    const { server, path, openMenuEditor } = await createMenuEditorApp();
-    const endFault = server.failRequests(`GET ${path}/menu`);
-    await openMenuEditor();
-    await screen.findByText('Could not load this');
-
-    endFault();
-    await pressButton('Retry');
-
-    expect(await screen.findByText('Toʻy oshi')).toBeOnTheScreen();
-  });
-
-  test('the menu stays under a banner while offline', async () => {
+  test('returning to the app offline keeps the menu under a banner', async () => {
     const { adapters, server } = await launchMenuEditor();
     await screen.findByText('Toʻy oshi');
 
@@ -80,9 +66,9 @@ describe('sections', () => {
   });
 
   test('a refused section keeps its name and shows the cause', async () => {
-    const { server, path } = await launchMenuEditor();
+    const { server, restaurantPath } = await launchMenuEditor();
     const errors = [{ field: 'sections', code: 'too_many', limit: 100 }];
-    server.failRequests(`POST ${path}/sections`, {
+    server.failRequests(`POST ${restaurantPath}/sections`, {
       status: 422,
       code: 'validation_failed',
       errors,
@@ -97,8 +83,8 @@ describe('sections', () => {
   });
 
   test('adding a section again after a lost response stores it once', async () => {
-    const { restaurant, server, path } = await launchMenuEditor();
-    const endFault = server.dropResponses(`POST ${path}/sections`);
+    const { restaurant, server, restaurantPath } = await launchMenuEditor();
+    const endFault = server.dropResponses(`POST ${restaurantPath}/sections`);
     await pressButton('Add section');
     await fillField('Section name', 'Salatlar');
     await pressDialogButton('Add');
@@ -122,12 +108,20 @@ describe('sections', () => {
     expect(await screen.findByRole('heading', { name: 'Ichimliklar' })).toBeOnTheScreen();
   });
 
-  test('a section is deleted after a warning that counts its items', async () => {
-    const { restaurant } = await launchMenuEditor();
+  test('the deletion warning counts the items of the section', async () => {
+    await launchMenuEditor();
+    await pressButton('Section actions: Osh');
 
+    await pressButton('Delete section');
+
+    expect(await screen.findByText(/Its 2 items are deleted too/)).toBeOnTheScreen();
+  });
+
+  test('a confirmed deletion removes the section', async () => {
+    const { restaurant } = await launchMenuEditor();
     await pressButton('Section actions: Osh');
     await pressButton('Delete section');
-    await screen.findByText(/Its 2 items are deleted too/);
+
     await pressDialogButton('Delete');
 
     await waitFor(() => expect(listStoredNames(restaurant)).toEqual([['Koʻk choy']]));
@@ -174,14 +168,23 @@ describe('availability', () => {
     expect(getFirstItem(restaurant).priceUzs).toBe(50_000);
   });
 
-  test('a failed change is undone with a message, and a later one is kept', async () => {
+  test('a failed change is undone with a message', async () => {
+    const { server, restaurant } = await launchMenuEditor();
+    server.failRequests(`PUT /manager/items/${getFirstItem(restaurant).id}`);
+
+    await toggleAvailability('Toʻy oshi');
+
+    expect(await screen.findByText(/The server has a problem/)).toBeOnTheScreen();
+    expect(await findSwitch('Toʻy oshi', true)).toBeOnTheScreen();
+  });
+
+  test('undoing a failed change keeps a later one', async () => {
     const { server, restaurant } = await launchMenuEditor();
     server.failRequests(`PUT /manager/items/${getFirstItem(restaurant).id}`);
 
     await toggleAvailability('Toʻy oshi');
     await toggleAvailability('Koʻk choy');
 
-    expect(await screen.findByText(/The server has a problem/)).toBeOnTheScreen();
     await waitFor(() => expect(restaurant.menu[1].items[0].available).toBe(false));
     expect(await findSwitch('Toʻy oshi', true)).toBeOnTheScreen();
     expect(await findSwitch('Koʻk choy', false)).toBeOnTheScreen();
@@ -225,8 +228,11 @@ describe('item order', () => {
   });
 
   test('a move in an outdated menu is undone with the cause', async () => {
-    const { server, path } = await launchMenuEditor();
-    server.failRequests(`PUT ${path}/menu/order`, { status: 422, code: 'validation_failed' });
+    const { server, restaurantPath } = await launchMenuEditor();
+    server.failRequests(`PUT ${restaurantPath}/menu/order`, {
+      status: 422,
+      code: 'validation_failed',
+    });
 
     await activateDragHandle('Toʻy oshi');
     await pressButton('Move down');

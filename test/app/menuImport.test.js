@@ -20,17 +20,26 @@ async function launchImport({ items = [NEW_ITEM], errors = [], menu } = {}) {
   const fileContent = { sections: [{ title: 'Non', isNew: true, items }], errors };
   app.adapters.documentPicker.readBytes.mockResolvedValue(Buffer.from(JSON.stringify(fileContent)));
   await pressButton('Import and export');
-  return { ...app, importRoute: `POST ${app.path}/menu/import` };
+  return { ...app, importRoute: `POST ${app.restaurantPath}/menu/import` };
 }
 
-test('the preview shows a changed price and stores nothing', async () => {
-  const items = [{ ...NEW_ITEM, action: 'update', priceUzs: 900, previousPriceUzs: 800 }];
-  const { restaurant } = await launchImport({ items });
+test('the preview shows a changed price', async () => {
+  await launchImport({
+    items: [{ ...NEW_ITEM, action: 'update', priceUzs: 900, previousPriceUzs: 800 }],
+  });
 
   await pressButton('Choose a file');
 
   expect(await screen.findByText(/^800 → 900/)).toBeOnTheScreen();
-  expect(restaurant.menu).toHaveLength(2);
+});
+
+test('the preview stores nothing', async () => {
+  const { restaurant } = await launchImport({ menu: [] });
+
+  await pressButton('Choose a file');
+
+  await screen.findByText('Patir');
+  expect(restaurant.menu).toEqual([]);
 });
 
 test('a confirmed import shows in the menu editor', async () => {
@@ -119,13 +128,13 @@ test('the export is shared under the name of the restaurant', async () => {
 
   await waitFor(() => expect(shareBytes).toHaveBeenCalled());
   const [{ fileName, bytes }] = shareBytes.mock.lastCall;
-  expect(fileName).toBe('Menu Chinor Osh Markazi.xlsx');
+  expect(fileName).toBe('Menu Anhor.xlsx');
   expect(Buffer.from(bytes)).toEqual(EXPORTED_MENU_BYTES);
 });
 
 test("a failed export shows the server's cause", async () => {
-  const { server, path } = await launchImport();
-  server.failRequests(`GET ${path}/menu/export`, { status: 503, code: 'server_busy' });
+  const { server, restaurantPath } = await launchImport();
+  server.failRequests(`GET ${restaurantPath}/menu/export`, { status: 503, code: 'server_busy' });
 
   await pressButton(/Export the menu/);
 

@@ -9,9 +9,9 @@ import {
   pressDialogButton,
   pressRadio,
 } from '../support/interactions';
-import { openRestaurantTile } from '../support/signedInArea';
+import { testLoadStates } from '../support/loadStates';
+import { prepareManagerScreen } from '../support/managerScreen';
 import { activateDragHandle, listSortableNames } from '../support/sortableLists';
-import { createTestApp } from '../support/testApp';
 
 const HOT_QUESTION = buildQuestion({ prompt: { en: 'Was it hot?', ru: 'Было горячим?' } });
 const CAUSE_QUESTION = buildQuestion({
@@ -21,25 +21,18 @@ const CAUSE_QUESTION = buildQuestion({
 });
 
 /** `versions` lists the questions of each stored version, oldest first. The last one is active. */
-async function createEditorApp(versions = [[HOT_QUESTION, CAUSE_QUESTION]]) {
-  const { server, launch } = await createTestApp({ role: 'manager' });
-  const restaurant = server.database.addRestaurant({ status: 'draft' });
+async function prepareEditor(versions = [[HOT_QUESTION, CAUSE_QUESTION]]) {
+  const app = await prepareManagerScreen('Questions', { status: 'draft' });
+  const { server, restaurant, restaurantPath } = app;
   for (const questions of versions) {
     restaurant.questionnaire = addQuestionnaireVersion(server.database, restaurant, questions);
   }
-
-  async function openEditor() {
-    await launch();
-    await openRestaurantTile(restaurant.name, 'Questions');
-  }
-
-  const path = `/manager/restaurants/${restaurant.id}/questionnaires`;
-  return { server, restaurant, path, openEditor };
+  return { ...app, path: `${restaurantPath}/questionnaires` };
 }
 
 async function launchEditor(versions) {
-  const app = await createEditorApp(versions);
-  await app.openEditor();
+  const app = await prepareEditor(versions);
+  await app.openScreen();
   return app;
 }
 
@@ -48,19 +41,16 @@ async function publishVersion(version) {
   await screen.findByText(`Diners answer version ${version}.`);
 }
 
-test('a skeleton shows while the versions load', async () => {
-  const { server, path, openEditor } = await createEditorApp();
-  server.delayRequests(`GET ${path}`);
-
-  await openEditor();
-
-  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+testLoadStates({
+  prepareApp: prepareEditor,
+  getRoute: ({ path }) => `GET ${path}`,
+  contentText: 'Was it hot?',
 });
 
 test('a load that failed offline can be retried', async () => {
-  const { server, path, openEditor } = await createEditorApp();
+  const { server, path, openScreen } = await prepareEditor();
   const endFault = server.dropRequests(`GET ${path}`);
-  await openEditor();
+  await openScreen();
   await screen.findByText('No connection');
 
   endFault();

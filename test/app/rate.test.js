@@ -75,7 +75,15 @@ describe('the form', () => {
     expect(await screen.findByText(/^At most 1\D+000 characters$/)).toBeOnTheScreen();
   });
 
-  test('a question that other stars hide is neither required nor sent', async () => {
+  test('a hidden question is not required', async () => {
+    await openRateScreen([{ required: true, displayCondition: 'lowRating' }]);
+
+    await sendReview({ stars: 5 });
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+
+  test('the answer to a question that other stars hide is not sent', async () => {
     const { server } = await openRateScreen([{ required: true, displayCondition: 'lowRating' }]);
     await chooseStars(2);
     await pressRadio('No');
@@ -116,20 +124,33 @@ describe('the form', () => {
 
     expect(await screen.findByText('Thank you')).toBeOnTheScreen();
   });
+});
 
-  test('a 422 reloads the questionnaire and marks what is missing', async () => {
-    const { server, restaurant } = await openRateScreen();
+describe('after a 422 for an outdated questionnaire', () => {
+  async function sendOutdatedReview() {
+    const app = await openRateScreen();
     const question = buildQuestion({ id: 'hot', required: true });
-    restaurant.questionnaire = buildQuestionnaire({ questions: [question] });
-    const endFailure = server.failRequests('POST /reviews', {
+    app.restaurant.questionnaire = buildQuestionnaire({ questions: [question] });
+    const endFault = app.server.failRequests('POST /reviews', {
       status: 422,
       code: 'validation_failed',
       errors: [{ field: 'answers.hot', code: 'required' }],
     });
-
     await sendReview({ comment: 'Tasty' });
+    return { ...app, endFault };
+  }
+
+  test('the new required question is marked', async () => {
+    await sendOutdatedReview();
+
+    expect(await screen.findByText('Answer this question')).toBeOnTheScreen();
+  });
+
+  test('the review can be completed for the new version', async () => {
+    const { server, restaurant, endFault } = await sendOutdatedReview();
     await screen.findByText('Answer this question');
-    endFailure();
+    endFault();
+
     await pressRadio('Yes');
     await pressButton('Send review');
 
@@ -151,14 +172,23 @@ describe('a scanned table', () => {
     return app;
   }
 
-  test('goes with one review', async () => {
+  test('is sent with the review', async () => {
     const { server } = await openAtTable('Menu');
-    await screen.findByText('Table attached');
-
     await pressButton('Rate this place');
+
     await sendReview();
 
     expect((await getSentPayload(server)).tableToken).toBe('table005');
+  });
+
+  test('is detached after one review', async () => {
+    await openAtTable('Menu');
+    await screen.findByText('Table attached');
+    await pressButton('Rate this place');
+
+    await sendReview();
+
+    await screen.findByText('Thank you');
     await waitFor(() => expect(screen.queryByText('Table attached')).toBeNull());
   });
 
@@ -192,13 +222,15 @@ describe('after a sent review', () => {
     return app;
   }
 
-  test('the list and the average show it', async () => {
+  test.each([
+    ['comment', 'Tasty'],
+    ['new average', '4.0'],
+  ])('the Reviews tab shows the %s', async (_description, expectedText) => {
     await rateRestaurant();
 
     await openTab('Reviews');
 
-    expect(await screen.findByText('Tasty')).toBeOnTheScreen();
-    expect(await screen.findByText('4.0')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('the Home card shows the new average', async () => {
@@ -209,7 +241,15 @@ describe('after a sent review', () => {
     expect(await screen.findByText('4.0 (1)')).toBeOnTheScreen();
   });
 
-  test('the form stays closed, also after a restart', async () => {
+  test('the form stays closed', async () => {
+    await rateRestaurant();
+
+    await pressButton('Rate this place');
+
+    expect(await screen.findByText(ALREADY_RATED)).toBeOnTheScreen();
+  });
+
+  test('the form stays closed after a restart', async () => {
     const { openRestaurant } = await rateRestaurant();
     await openRestaurant();
 

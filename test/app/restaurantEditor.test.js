@@ -57,14 +57,16 @@ describe('saving', () => {
     expect(await screen.findByRole('button', { name: 'Profile: Anhor' })).toBeVisible();
   });
 
-  test('the phone and the service charge are accepted as typed', async () => {
+  test.each([
+    ['Phone', '(90) 123-45-67', { phone: '+998901234567' }],
+    ['Service charge', '12%', { serviceChargePercent: 12 }],
+  ])('the field "%s" accepts "%s"', async (label, text, expectedFields) => {
     const { restaurant } = await openRestaurantEditor('About');
 
-    await fillField('Phone', '(90) 123-45-67');
-    await fillField('Service charge', '12%');
+    await fillField(label, text);
     await saveRestaurant();
 
-    expect(restaurant).toMatchObject({ phone: '+998901234567', serviceChargePercent: 12 });
+    expect(restaurant).toMatchObject(expectedFields);
   });
 
   test('an invalid value on another step opens that step', async () => {

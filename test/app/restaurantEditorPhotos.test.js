@@ -86,15 +86,26 @@ test('an upload that failed offline can be retried', async () => {
   expect(await findPhoto(1)).toBeVisible();
 });
 
-test('a file that cannot be decoded is reported, and the next one is uploaded', async () => {
-  const { adapters } = await openPhotos(0);
-  adapters.photoPicker.pickPhotos.mockResolvedValue(['broken.jpg', 'osh.jpg']);
-  adapters.photoPicker.resizePhoto.mockRejectedValueOnce(new Error('Could not load the image'));
+describe('a file that cannot be decoded', () => {
+  async function pickCorruptAndValidFile() {
+    const { adapters } = await openPhotos(0);
+    adapters.photoPicker.pickPhotos.mockResolvedValue(['corrupt.jpg', 'osh.jpg']);
+    adapters.photoPicker.resizePhoto.mockRejectedValueOnce(new Error('Could not load the image'));
+    await pressButton('Add photos');
+  }
 
-  await pressButton('Add photos');
+  test('is reported', async () => {
+    await pickCorruptAndValidFile();
 
-  expect(await findPhoto(1)).toBeVisible();
-  expect(screen.getByText('Choose a JPEG, PNG or WebP photo.')).toBeVisible();
+    await findPhoto(1);
+    expect(screen.getByText('Choose a JPEG, PNG or WebP photo.')).toBeVisible();
+  });
+
+  test('does not stop the upload of the next one', async () => {
+    await pickCorruptAndValidFile();
+
+    expect(await findPhoto(1)).toBeVisible();
+  });
 });
 
 test.each([

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { buildItem, buildSection } from '../../dev/fakeServer/builders';
 import { scanCode } from '../fakes/camera';
 import {
   openTab,
@@ -9,29 +8,19 @@ import {
   pressRadio,
   returnFromBackground,
 } from '../support/interactions';
-import { createTestApp } from '../support/testApp';
+import { createTableLinkApp, DISH_NAME, TABLE_TOKEN } from '../support/tableLinks';
 
-const DISH_NAME = 'Tandir somsa';
-const TABLE_TOKEN = '3tZyUsxZ';
 const FOREIGN_CODE_MESSAGE = "This code isn't a restaurant code";
 
-async function createScannerApp(options) {
-  const app = await createTestApp(options);
-  const { id } = app.server.database.addRestaurant({
-    menu: [buildSection({ items: [buildItem({ name: DISH_NAME })] })],
-  });
+async function createScannerApp() {
+  const app = await createTableLinkApp();
 
   async function openScanner() {
     await app.launch();
     await openTab('Scan');
   }
 
-  return {
-    ...app,
-    openScanner,
-    restaurantId: id,
-    tableUrl: `${app.server.url}/r/${id}?t=${TABLE_TOKEN}`,
-  };
+  return { ...app, openScanner };
 }
 
 describe('the camera', () => {
@@ -231,72 +220,5 @@ describe('messages', () => {
     expect(
       server.findRequests(route).filter(({ response }) => response?.status === 500),
     ).toHaveLength(1);
-  });
-});
-
-describe('an app link', () => {
-  async function expectMenuWithTable() {
-    expect(await screen.findByText(DISH_NAME)).toBeVisible();
-    expect(screen.getByText('Table attached')).toBeVisible();
-  }
-
-  test('opens the menu from a cold start', async () => {
-    const { adapters, launch, tableUrl } = await createScannerApp();
-    adapters.appLinks.getInitialUrl.mockResolvedValue(tableUrl);
-
-    await launch();
-
-    await expectMenuWithTable();
-  });
-
-  test('opens the menu in the running app, also with the piyola scheme', async () => {
-    const { adapters, launch, restaurantId } = await createScannerApp();
-    await launch();
-
-    await act(async () => adapters.appLinks.emitUrl(`piyola://r/${restaurantId}?t=${TABLE_TOKEN}`));
-
-    await expectMenuWithTable();
-  });
-
-  test('waits for the end of onboarding', async () => {
-    const { adapters, launch, tableUrl } = await createScannerApp({ settings: null });
-    adapters.appLinks.getInitialUrl.mockResolvedValue(tableUrl);
-    await launch();
-
-    await pressButton('Continue');
-
-    await expectMenuWithTable();
-  });
-
-  test('returns an open restaurant to its menu', async () => {
-    const { adapters, launch, tableUrl } = await createScannerApp();
-    adapters.appLinks.getInitialUrl.mockResolvedValue(tableUrl);
-    await launch();
-    await screen.findByText(DISH_NAME);
-    await openTab('Reviews');
-
-    await act(async () => adapters.appLinks.emitUrl(tableUrl));
-
-    await expectMenuWithTable();
-  });
-
-  test('leaves the main tabs to go back to', async () => {
-    const { adapters, launch, tableUrl } = await createScannerApp();
-    adapters.appLinks.getInitialUrl.mockResolvedValue(tableUrl);
-    await launch();
-    await screen.findByText(DISH_NAME);
-
-    await pressButton('Back');
-
-    expect(await screen.findByText('Where to eat in')).toBeVisible();
-  });
-
-  test('says when its restaurant is unknown', async () => {
-    const { adapters, launch } = await createScannerApp();
-    adapters.appLinks.getInitialUrl.mockResolvedValue(`piyola://r/${randomUUID()}`);
-
-    await launch();
-
-    expect(await screen.findByText('Restaurant not found')).toBeVisible();
   });
 });

@@ -40,7 +40,9 @@ test('a restaurant without tables gets T1 to T40 from one number', async () => {
   await pressDialogButton('Add');
 
   expect(await screen.findByText('40 tables')).toBeOnTheScreen();
-  expect(restaurant.tables.at(-1).label).toBe('T40');
+  expect(restaurant.tables.map(({ label }) => label)).toEqual(
+    Array.from({ length: 40 }, (_, index) => `T${index + 1}`),
+  );
 });
 
 test('a range that ends before its start names the minimum', async () => {

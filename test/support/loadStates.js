@@ -22,12 +22,13 @@ export function testLoadStates({ prepareApp, getRoute, contentText }) {
     const app = await prepareApp();
     const endFault = app.server.failRequests(getRoute(app));
     await app.openScreen();
+    await screen.findByText('Could not load this');
     await screen.findByText(/The server has a problem/);
     endFault();
 
     await pressButton('Retry');
 
-    expect(await screen.findByText(contentText)).toBeOnTheScreen();
+    expect(await screen.findByText(contentText)).toBeVisible();
   });
 
   test('offline, the content stays under a banner', async () => {
@@ -38,7 +39,7 @@ export function testLoadStates({ prepareApp, getRoute, contentText }) {
 
     await act(async () => adapters.network.emitConnect());
 
-    expect(await screen.findByText(/^Offline — showing saved data/)).toBeOnTheScreen();
-    expect(screen.getByText(contentText)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Offline — showing saved data/)).toBeVisible();
+    expect(screen.getByText(contentText)).toBeVisible();
   });
 }
