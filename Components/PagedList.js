@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../context/RuntimeContext';
@@ -11,6 +10,7 @@ import { Button } from './Button';
 import { CardListSkeleton } from './CardListSkeleton';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
+import { RecyclingList } from './RecyclingList';
 
 /**
  * The cards of a `usePagedQuery` result, with its loading, error and empty states. Pulling down
@@ -39,7 +39,7 @@ export function PagedList({ list: { items, query }, refreshKey, renderCard, head
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.row}>{renderCard(item)}</View>}

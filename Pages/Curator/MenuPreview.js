@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../Components/EmptyState';
 import { MenuItemRow } from '../../Components/MenuItemRow';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -26,7 +26,7 @@ export function MenuPreview({ menu }) {
     );
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}

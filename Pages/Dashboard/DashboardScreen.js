@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { AccountButton } from '../../Components/AccountButton';
 import { BottomBar } from '../../Components/BottomBar';
@@ -8,6 +7,7 @@ import { CardListSkeleton } from '../../Components/CardListSkeleton';
 import { EmptyState } from '../../Components/EmptyState';
 import { ErrorState } from '../../Components/ErrorState';
 import { OfflineBanner } from '../../Components/OfflineBanner';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Screen } from '../../Components/Screen';
 import limits from '../../constants/limits.json';
 import { useStyles } from '../../context/ThemeContext';
@@ -67,7 +67,7 @@ function RestaurantList({ dashboard }) {
     return <EmptyState title={t('dashboard.empty.title')} message={t('dashboard.empty.message')} />;
   }
   return (
-    <FlashList
+    <RecyclingList
       data={restaurants}
       keyExtractor={(restaurant) => restaurant.id}
       renderItem={({ item: restaurant }) => (

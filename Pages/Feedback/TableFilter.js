@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../Components/Chip';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { useStyles } from '../../context/ThemeContext';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -10,7 +10,7 @@ export function TableFilter({ tables, selectedId, onSelect }) {
   const styles = useStyles(createStyles);
 
   return (
-    <FlashList
+    <RecyclingList
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}

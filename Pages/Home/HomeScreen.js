@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Screen } from '../../Components/Screen';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { useCatalogStore } from '../../hooks/useStores';
@@ -52,7 +52,7 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen>
       <HomeHeader criteria={criteria} onChange={updateCriteria} />
-      <FlashList
+      <RecyclingList
         ref={listRef}
         testID="restaurant-list"
         data={list.restaurants}

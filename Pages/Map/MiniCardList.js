@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { enterFromBelow } from '../../constants/animations';
 import { useStyles, useTheme } from '../../context/ThemeContext';
 import { MiniCard } from './MiniCard';
@@ -15,7 +15,7 @@ export function MiniCardList({ restaurants }) {
 
   return (
     <Animated.View entering={enterFromBelow} style={styles.list}>
-      <FlashList
+      <RecyclingList
         horizontal
         data={restaurants}
         keyExtractor={(restaurant) => restaurant.id}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { EmptyState } from '../../Components/EmptyState';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { SearchField } from '../../Components/SearchField';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
@@ -61,7 +61,7 @@ export function EditableMenuList({ menu, commands, refetchMenu }) {
           style={styles.search}
         />
       )}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}

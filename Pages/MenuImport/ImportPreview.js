@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../Components/EmptyState';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Text } from '../../Components/Text';
 import { tones } from '../../constants/theme';
 import { useStyles, useTheme } from '../../context/ThemeContext';
@@ -34,7 +34,7 @@ export const ImportPreview = memo(function ImportPreview({ preview }) {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       getItemType={(row) => row.type}
       renderItem={renderPreviewRow}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../Components/OfflineBanner';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Screen } from '../../Components/Screen';
 import { TopBar } from '../../Components/TopBar';
 import { useTheme } from '../../context/ThemeContext';
@@ -25,7 +25,7 @@ export function QuestionnaireVersionsScreen({ navigation, route }) {
     <Screen>
       <TopBar title={t('questionnaire.versions.title')} />
       <OfflineBanner fetchedAt={query.dataUpdatedAt} />
-      <FlashList
+      <RecyclingList
         data={query.data}
         keyExtractor={(questionnaire) => questionnaire.id}
         renderItem={({ item: questionnaire }) => (

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuItemRow } from '../../Components/MenuItemRow';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
 import { buildMenuRows } from '../../utils/menuRows';
@@ -70,7 +70,7 @@ export function MenuList({ sections, query }) {
         />
       )}
       {query === null && <MenuNotes />}
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={rows}
         renderItem={renderRow}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
@@ -10,6 +9,7 @@ import { Notice } from '../../Components/Notice';
 import { OfflineBanner } from '../../Components/OfflineBanner';
 import { PendingReviewCard } from '../../Components/PendingReviewCard';
 import { RatingSummary } from '../../Components/RatingSummary';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { ReportSheet } from '../../Components/ReportSheet';
 import { ReviewCard } from '../../Components/ReviewCard';
 import { Screen } from '../../Components/Screen';
@@ -100,7 +100,7 @@ export function ReviewsTab() {
     <Screen>
       <TopBar title={restaurant.name} />
       <OfflineBanner fetchedAt={fetchedAt} />
-      <FlashList
+      <RecyclingList
         data={reviews ?? []}
         renderItem={renderReview}
         keyExtractor={(review) => review.id}

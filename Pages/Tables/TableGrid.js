@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../Components/Button';
 import { Icon } from '../../Components/Icon';
 import { IconButton } from '../../Components/IconButton';
 import { Notice } from '../../Components/Notice';
+import { RecyclingList } from '../../Components/RecyclingList';
 import { Row } from '../../Components/Row';
 import { Text } from '../../Components/Text';
 import { Touchable } from '../../Components/Touchable';
@@ -89,7 +89,7 @@ export function TableGrid({
   );
 
   return (
-    <FlashList
+    <RecyclingList
       key={columnCount}
       data={tables}
       numColumns={columnCount}
