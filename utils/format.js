@@ -8,9 +8,11 @@ export function formatInteger(value) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, GROUP_SEPARATOR);
 }
 
-/** Writes `value` with the language's decimal separator. */
+/** Groups the integer digits of `value`, and uses the language's decimal separator. */
 export function formatDecimal(t, value) {
-  return String(value).replace('.', t('format.decimalSeparator'));
+  const [integerDigits, fractionDigits] = String(value).split('.');
+  const fraction = fractionDigits ? t('format.decimalSeparator') + fractionDigits : '';
+  return formatInteger(integerDigits) + fraction;
 }
 
 export function formatRating(ratingAvg) {

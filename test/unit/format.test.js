@@ -21,6 +21,13 @@ test('a weight uses the decimal separator of the language', () => {
 });
 
 test.each([
+  [12_000, '12\u2009\u2060000\u00A0g'],
+  [1250.125, '1\u2009\u2060250.125\u00A0g'],
+])('a weight of %d is grouped before its decimal separator', (weight, expected) => {
+  expect(formatWeight(t, { weight, unit: 'g' })).toBe(expected);
+});
+
+test.each([
   { weight: 350, unit: null },
   { weight: null, unit: 'g' },
 ])('no weight is shown for %j', (item) => {
