@@ -13,18 +13,30 @@ test('a 409 shows that the place is already rated', async () => {
   expect(await screen.findByText(ALREADY_RATED)).toBeOnTheScreen();
 });
 
-test('a review whose response was lost ends as exactly one review', async () => {
-  const { adapters, server } = await openRateScreen();
-  const endFault = server.dropResponses('POST /reviews');
-  await sendReview();
-  await screen.findByText('Will send when online');
+describe('a review whose response was lost', () => {
+  async function resendReview() {
+    const { adapters, server } = await openRateScreen();
+    const endFault = server.dropResponses('POST /reviews');
+    await sendReview();
+    await screen.findByText('Will send when online');
+    endFault();
+    adapters.clock.advanceBy(5000);
+    return server;
+  }
 
-  endFault();
-  adapters.clock.advanceBy(5000);
+  test('is announced as sent, not as already rated', async () => {
+    await resendReview();
 
-  expect(await screen.findByText(/Your review of Chinor Osh Markazi was sent/)).toBeOnTheScreen();
-  expect(server.database.reviews).toHaveLength(1);
-  expect(screen.queryByText(ALREADY_RATED)).toBeNull();
+    expect(await screen.findByText(/Your review of Chinor Osh Markazi was sent/)).toBeOnTheScreen();
+    expect(screen.queryByText(ALREADY_RATED)).toBeNull();
+  });
+
+  test('is stored once', async () => {
+    const server = await resendReview();
+    await screen.findByText(/was sent/);
+
+    expect(server.database.reviews).toHaveLength(1);
+  });
 });
 
 describe('a queued review', () => {
@@ -61,7 +73,7 @@ describe('a queued review', () => {
     expect(await screen.findByLabelText('Comment')).toHaveDisplayValue('Tasty');
   });
 
-  test('is "Not sent" after 10 attempts, until Retry sends it', async () => {
+  async function exhaustAttempts() {
     const { adapters, server, endFault } = await queueReview((fakeServer) =>
       fakeServer.failRequests('POST /reviews'),
     );
@@ -73,8 +85,19 @@ describe('a queued review', () => {
         expect(await storedQueue.read()).toMatchObject({ pendingReviews: [{ attempts }] }),
       );
     }
-    await screen.findByText('Not sent');
+    return { server, endFault };
+  }
+
+  test('is "Not sent", with the cause, after 10 attempts', async () => {
+    await exhaustAttempts();
+
+    expect(await screen.findByText('Not sent')).toBeOnTheScreen();
     expect(screen.getByText(/The server has a problem/)).toBeOnTheScreen();
+  });
+
+  test('is sent by Retry after its last attempt', async () => {
+    const { server, endFault } = await exhaustAttempts();
+    await screen.findByText('Not sent');
 
     endFault();
     await pressButton('Retry');
