@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../context/ThemeContext';
 import { useClockStore } from '../hooks/useStores';
 import { useTranslation } from '../hooks/useTranslation';
+import { formatIntervals } from '../utils/openStatusText';
 import { getTashkentTime, WEEKDAYS } from '../utils/tashkentTime';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -44,18 +45,6 @@ export function HoursTable({ hours }) {
       })}
     </View>
   );
-}
-
-function formatIntervals(t, intervals) {
-  if (intervals.length === 0) return t('restaurant.hours.dayOff');
-  return intervals
-    .map(({ open, close }) =>
-      open === '00:00' && close === '00:00'
-        ? t('restaurant.hours.allDay')
-        : // The word joiner keeps a line from breaking after the dash.
-          `${open}\u00A0–\u2060\u00A0${close}`,
-    )
-    .join(', ');
 }
 
 const createStyles = ({ colors, radii, spacing }) =>

@@ -3,17 +3,17 @@ import { useStyles } from '../context/ThemeContext';
 import { Photo } from './Photo';
 
 /** Draws `size` over the cached `previewSize`, which shows during the download and offline. */
-export function ProgressivePhoto({ photoId, previewSize, size, contentFit, label, style }) {
+export function ProgressivePhoto({ photoId, previewSize, size, label, style, ...photoProps }) {
   const styles = useStyles(createStyles);
   return (
     <View accessible role="img" aria-label={label} style={style}>
-      <Photo photoId={photoId} size={previewSize} contentFit={contentFit} style={styles.layer} />
+      <Photo photoId={photoId} size={previewSize} style={styles.layer} {...photoProps} />
       <Photo
         photoId={photoId}
         size={size}
-        contentFit={contentFit}
         hasPlaceholder={false}
         style={styles.layer}
+        {...photoProps}
       />
     </View>
   );

@@ -21,3 +21,16 @@ export function describeNextChange(t, { status, nextChangeAt }, now) {
     day: t(`restaurant.hours.onWeekday.${WEEKDAYS[change.dayIndex]}`),
   });
 }
+
+function formatInterval(t, { open, close }) {
+  // The word joiner keeps a line from breaking after the dash.
+  if (open !== close) return `${open}\u00A0–\u2060\u00A0${close}`;
+  if (open === '00:00') return t('restaurant.hours.allDay');
+  return t('restaurant.hours.allDayFrom', { time: open });
+}
+
+/** Describes the opening `intervals` of one day. */
+export function formatIntervals(t, intervals) {
+  if (intervals.length === 0) return t('restaurant.hours.dayOff');
+  return intervals.map((interval) => formatInterval(t, interval)).join(', ');
+}

@@ -29,6 +29,23 @@ async function openSettingsRow(page, t, name) {
   await waitForHeading(page, name);
 }
 
+/** Moves two touch points apart from the centre of the viewport. */
+async function pinchOpen(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { width, height } = page.viewportSize();
+  const dispatchTouches = (type, offsets) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: width / 2 + offset, y: height / 2 })),
+    });
+
+  await dispatchTouches('touchStart', [-30, 30]);
+  for (let offset = 35; offset <= 120; offset += 5) {
+    await dispatchTouches('touchMove', [-offset, offset]);
+  }
+  await dispatchTouches('touchEnd', []);
+}
+
 test('about', async ({ backend, captureScreen, openApp, page, t }) => {
   const { id } = await backend.findRestaurant(NAME);
   const { photos } = await backend.diner.get(`/restaurants/${id}`);
@@ -41,6 +58,12 @@ test('about', async ({ backend, captureScreen, openApp, page, t }) => {
     .getByRole('button', { name: t('restaurant.photoLabel', { number: 1, total: photos.length }) })
     .click();
   await captureScreen('restaurant-photo-viewer');
+  await pinchOpen(page);
+  const photo = page.getByRole('dialog').getByRole('img').first();
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(page.viewportSize().width * 1.5);
+  await captureScreen('restaurant-photo-viewer-zoomed');
   await clickButton(page, t('common.close'));
 
   await clickButton(page, t('restaurant.directions.title'));
@@ -65,6 +88,9 @@ test('menu', async ({ backend, captureScreen, openApp, page, t }) => {
   await dish.click();
   await waitForHeading(page, 'Toʻy oshi');
   await captureScreen('restaurant-menu-item');
+
+  await clickButton(page, t('restaurant.menu.enlargePhoto'));
+  await captureScreen('restaurant-menu-item-photo');
 });
 
 test('reviews', async ({ captureScreen, openApp, page, t }) => {

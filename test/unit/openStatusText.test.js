@@ -1,6 +1,6 @@
 import { buildDailyHours, buildHours } from '../../dev/fakeServer/builders';
 import { getOpenStatus } from '../../utils/openStatus';
-import { describeNextChange } from '../../utils/openStatusText';
+import { describeNextChange, formatIntervals } from '../../utils/openStatusText';
 import { createTranslator } from '../../utils/translation';
 
 const MONDAY_NOON = Date.parse('2027-01-04T12:00:00+05:00');
@@ -36,4 +36,15 @@ test.each([
   ['kaa', 'ashılıw waqtı: sárshembi, 09:00'],
 ])('%s names the opening day in its own grammar', (language, expected) => {
   expect(describeHours(buildHours({ wed: ['09:00-23:00'] }), language)).toBe(expected);
+});
+
+test.each([
+  [[], 'Closed'],
+  [['00:00-00:00'], '24 hours'],
+  [['06:00-06:00'], '24 hours from 06:00'],
+  [['11:00-15:00', '18:00-02:00'], '11:00 – 15:00, 18:00 – 02:00'],
+])('a day with the intervals %j reads "%s"', (intervals, expected) => {
+  const text = formatIntervals(createTranslator('en').t, buildHours({ mon: intervals }).mon);
+
+  expect(text.replaceAll('\u00A0', ' ').replaceAll('\u2060', '')).toBe(expected);
 });
