@@ -30,8 +30,13 @@ export function createApiClient(serverUrl, token) {
   };
 }
 
+/** Signs in and returns `{token, user}`. */
+export function createSession(serverUrl, { email, password }) {
+  return createApiClient(serverUrl).post('/auth/login', { email, password });
+}
+
 /** Signs in and returns a client that sends the session token. */
-export async function createAuthenticatedClient(serverUrl, { email, password }) {
-  const { token } = await createApiClient(serverUrl).post('/auth/login', { email, password });
+export async function createAuthenticatedClient(serverUrl, login) {
+  const { token } = await createSession(serverUrl, login);
   return createApiClient(serverUrl, token);
 }

@@ -37,9 +37,8 @@ test('a manager resets the password by mailed code', async ({ backend, openApp, 
   expect(user.email).toBe(CHANGED_LOGIN.email);
 });
 
-test('an unsaved form survives a revoked session', async ({ backend, openApp, page, t }) => {
-  await openApp({ loginName: 'manager' });
-  await openSignedInArea(page, t);
+test('an unsaved form survives a revoked session', async ({ backend, openAppAs, page, t }) => {
+  await openAppAs('manager');
   await clickButton(page, 'New restaurant');
   await getField(page, 'Name').fill('Yangi Choyxona');
   await backend.diner.post('/auth/reset', { email: CHANGED_LOGIN.email, language: 'en' });
@@ -52,9 +51,8 @@ test('an unsaved form survives a revoked session', async ({ backend, openApp, pa
   await expect(getField(page, 'Name')).toHaveValue('Yangi Choyxona');
 });
 
-test('a manager deletes the account', async ({ backend, openApp, page, t }) => {
-  await openApp({ loginName: 'manager' });
-  await openSignedInArea(page, t);
+test('a manager deletes the account', async ({ backend, openAppAs, page }) => {
+  await openAppAs('manager');
 
   await clickButton(page, 'Account');
   await clickButton(page, 'Delete account');

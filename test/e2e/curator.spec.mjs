@@ -48,9 +48,8 @@ test('acceptance check 11: a hidden 1-star review leaves Reviews and the average
   await expect(page.getByText(review.comment)).toBeHidden();
 });
 
-test('a submission arrives live in the open queue', async ({ backend, openApp, page, t }) => {
-  await openApp({ loginName: 'curator' });
-  await openSignedInArea(page, t, 'curator');
+test('a submission arrives live in the open queue', async ({ backend, openAppAs, page, t }) => {
+  await openAppAs('curator');
   await expect(page.getByText(t('curator.actions.approve')).first()).toBeVisible();
 
   await submitThroughApi(backend, 'Zarafshon');
@@ -58,10 +57,9 @@ test('a submission arrives live in the open queue', async ({ backend, openApp, p
   await expect(page.getByText('Zarafshon', { exact: true })).toBeVisible();
 });
 
-test('the reason for a rejection reaches the manager', async ({ backend, openApp, page, t }) => {
+test('the reason for a rejection reaches the manager', async ({ backend, openAppAs, page, t }) => {
   const { id, name } = await submitThroughApi(backend, 'Zarafshon');
-  await openApp({ loginName: 'curator' });
-  await openSignedInArea(page, t, 'curator');
+  await openAppAs('curator');
 
   await clickButton(page, `${t('curator.actions.reject')}: ${name}`);
   await getField(page, t('curator.reason.label')).fill('Wrong pin');
@@ -77,7 +75,7 @@ test('the reason for a rejection reaches the manager', async ({ backend, openApp
 
 test('the oldest of 200 reports is reached by scrolling and can be decided', async ({
   backend,
-  openApp,
+  openAppAs,
   page,
   t,
 }) => {
@@ -85,8 +83,7 @@ test('the oldest of 200 reports is reached by scrolling and can be decided', asy
   for (let index = 0; index < 200; index += 1) {
     await postReportedReview(backend, restaurant, `Spam ${index}`);
   }
-  await openApp({ loginName: 'curator' });
-  await openSignedInArea(page, t, 'curator');
+  await openAppAs('curator');
   await openCuratorTab(page, t, 'reports');
   const oldestComment = page.getByText('Spam 0', { exact: true });
 

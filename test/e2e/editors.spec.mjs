@@ -9,7 +9,7 @@ import {
   tapDragHandle,
 } from './support/editorSteps.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
-import { clickButton, openSignedInArea } from './support/signedInArea.mjs';
+import { clickButton } from './support/signedInArea.mjs';
 
 const RESTAURANT_NAME = 'Bahor';
 const MENU_FILE = buildCsvFile(
@@ -21,11 +21,10 @@ const MENU_FILE = buildCsvFile(
 );
 
 const test = baseTest.extend({
-  openEditor: ({ backend, openApp, page, t }, provide) =>
+  openEditor: ({ backend, openAppAs, page, t }, provide) =>
     provide(async (tileName, menuFile) => {
       const draft = await createDraft(backend, RESTAURANT_NAME, menuFile);
-      await openApp({ loginName: 'manager' });
-      await openSignedInArea(page, t);
+      await openAppAs('manager');
       await openLastRestaurantTile(page, t, RESTAURANT_NAME, tileName);
       return draft;
     }),

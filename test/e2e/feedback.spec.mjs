@@ -1,17 +1,13 @@
 import fs from 'node:fs';
 import { createApprovedRestaurant, postReview } from './support/apiSteps.mjs';
+import { DEMO_RESTAURANT_NAME } from './support/backend.mjs';
 import { expect, test } from './support/fixtures.mjs';
-import { clickButton, openRestaurantTile, openSignedInArea } from './support/signedInArea.mjs';
+import { clickButton, openRestaurantTile } from './support/signedInArea.mjs';
 
-async function openInbox({ openApp, page, t }, restaurantName) {
-  await openApp({ loginName: 'manager' });
-  await openSignedInArea(page, t);
-  await openRestaurantTile(page, t, restaurantName, 'feedback');
-}
-
-test('a review arrives live in the open inbox', async ({ backend, openApp, page, t }) => {
+test('a review arrives live in the open inbox', async ({ backend, openAppAs, page, t }) => {
   const restaurant = await createApprovedRestaurant(backend, 'Zarafshon');
-  await openInbox({ openApp, page, t }, restaurant.name);
+  await openAppAs('manager');
+  await openRestaurantTile(page, t, restaurant.name, 'feedback');
   await expect(page.getByText(t('feedback.empty.title'))).toBeVisible();
 
   await postReview(backend, restaurant, { stars: 2, comment: 'The tea was cold' });
@@ -19,11 +15,13 @@ test('a review arrives live in the open inbox', async ({ backend, openApp, page,
   await expect(page.getByTestId('inbox-review')).toContainText('The tea was cold');
 });
 
-test('the inbox is exported as a workbook', async ({ backend, openApp, page, t }) => {
-  await openInbox({ openApp, page, t }, backend.demoTables[0].restaurantName);
-  const download = page.waitForEvent('download');
+test('the inbox is exported as a workbook', async ({ openAppAs, page, t }) => {
+  await openAppAs('manager');
+  await openRestaurantTile(page, t, DEMO_RESTAURANT_NAME, 'feedback');
+  const downloadEvent = page.waitForEvent('download');
 
   await clickButton(page, t('feedback.export'));
 
-  expect(fs.readFileSync(await (await download).path(), 'latin1')).toContain('xl/workbook.xml');
+  const download = await downloadEvent;
+  expect(fs.readFileSync(await download.path(), 'latin1')).toContain('xl/workbook.xml');
 });

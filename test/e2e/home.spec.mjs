@@ -1,8 +1,9 @@
 import { createTermezRestaurant, postReview } from './support/apiSteps.mjs';
+import { DEMO_RESTAURANT_NAME } from './support/backend.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { clickButton } from './support/signedInArea.mjs';
 
-const TERMEZ_SETTINGS = { settings: { cityId: 'termez' } };
+const TERMEZ_SETTINGS = { cityId: 'termez' };
 
 test('acceptance check 1: Home is in the language of onboarding until Settings changes it', async ({
   openApp,
@@ -32,7 +33,7 @@ test("acceptance check 2: Monday's 18:00–02:00 is Open on Tuesday at 01:00 and
     hours: { mon: [{ open: '18:00', close: '02:00' }] },
   });
   await page.clock.install({ time: new Date('2027-01-05T01:00:00+05:00') });
-  await openApp(TERMEZ_SETTINGS);
+  await openApp({ settings: TERMEZ_SETTINGS });
   const card = page.getByRole('button', { name: 'Tungi Choyxona' });
   await expect(card.getByText('Open', { exact: true })).toBeVisible();
 
@@ -51,11 +52,11 @@ test('acceptance check 3: of 4.6, 3.2 and unrated, 4+ shows only the first', asy
     'Surxon Bodom': [4, 3, 3, 3, 3],
     'Surxon Gilos': [],
   };
-  for (const [name, starCounts] of Object.entries(starsByName)) {
+  for (const [name, starValues] of Object.entries(starsByName)) {
     const restaurant = await createTermezRestaurant(backend, { name });
-    await Promise.all(starCounts.map((stars) => postReview(backend, restaurant, { stars })));
+    await Promise.all(starValues.map((stars) => postReview(backend, restaurant, { stars })));
   }
-  await openApp(TERMEZ_SETTINGS);
+  await openApp({ settings: TERMEZ_SETTINGS });
   const cards = page.getByRole('button', { name: 'Surxon' });
   await expect(cards).toHaveText([/4\.6/, /3\.2/, /Not rated yet/]);
 
@@ -83,7 +84,7 @@ test('the Places list keeps its height while a restaurant is open', async ({ ope
   await openApp();
   const visibleHeight = await getListHeight();
 
-  await page.getByRole('button', { name: 'Chinor Osh Markazi' }).first().click();
+  await page.getByRole('button', { name: DEMO_RESTAURANT_NAME }).first().click();
   await expect(list).toBeHidden();
 
   expect(await getListHeight()).toBe(visibleHeight);

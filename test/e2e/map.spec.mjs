@@ -1,7 +1,8 @@
+import { DEMO_RESTAURANT_NAME } from './support/backend.mjs';
+import { dispatchOnlineEvent } from './support/dinerSteps.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { allowLocation, denyPermissions, openMap, rewriteCatalog } from './support/mapSteps.mjs';
 
-const RESTAURANT_NAME = 'Chinor Osh Markazi';
 const TASHKENT = { lat: 41.3111, lng: 69.2797 };
 const TASHKENT_TILE_PATH = '/12/2836/1531.png';
 
@@ -34,11 +35,11 @@ test('a pin leads through its mini-card to the restaurant', async ({
   page,
   t,
 }) => {
-  await allowLocation(page, await backend.findRestaurant(RESTAURANT_NAME));
+  await allowLocation(page, await backend.findRestaurant(DEMO_RESTAURANT_NAME));
   await openApp();
   const map = await openMap(page, t);
 
-  await map.getByRole('button', { name: RESTAURANT_NAME }).click();
+  await map.getByRole('button', { name: DEMO_RESTAURANT_NAME }).click();
   await page.getByTestId('mini-card').click();
 
   await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
@@ -57,9 +58,9 @@ test('a cluster splits into pins', async ({ openApp, page, t }) => {
 });
 
 test('the map keeps its view while another tab is open', async ({ backend, openApp, page, t }) => {
-  await allowLocation(page, await backend.findRestaurant(RESTAURANT_NAME));
+  await allowLocation(page, await backend.findRestaurant(DEMO_RESTAURANT_NAME));
   await openApp();
-  const pin = (await openMap(page, t)).getByRole('button', { name: RESTAURANT_NAME });
+  const pin = (await openMap(page, t)).getByRole('button', { name: DEMO_RESTAURANT_NAME });
   await pin.click();
   const expectedBox = await pin.boundingBox();
 
@@ -70,7 +71,7 @@ test('the map keeps its view while another tab is open', async ({ backend, openA
   await expect.poll(() => pin.boundingBox()).toEqual(expectedBox);
 });
 
-test('the page treats a name as text', async ({ openApp, page, t }) => {
+test('the map page treats a name as text', async ({ openApp, page, t }) => {
   const name = '"><b>Osh</b></script> & \\u0041';
   await rewriteCatalog(page, (items) =>
     items.slice(0, 1).map((item) => ({ ...item, ...TASHKENT, name })),
@@ -83,7 +84,7 @@ test('the page treats a name as text', async ({ openApp, page, t }) => {
   await expect(map.locator('b')).toHaveCount(0);
 });
 
-test("the page has a different icon for each of the server's categories", async ({
+test("the map page has a different icon for each of the server's categories", async ({
   backend,
   openApp,
   page,
@@ -109,7 +110,7 @@ test("the page has a different icon for each of the server's categories", async 
   expect(new Set(icons).size).toBe(categories.length);
 });
 
-test('the page requests nothing but tiles', async ({ openApp, page, t }) => {
+test('the map page requests nothing but tiles', async ({ openApp, page, t }) => {
   const origins = new Set();
   page.on('request', (request) => {
     if (request.frame() !== page.mainFrame()) origins.add(new URL(request.url()).origin);
@@ -129,9 +130,9 @@ test('tiles that failed offline load when the connection returns', async ({
   page,
   t,
 }) => {
-  const servers = [backend.url, process.env.E2E_TILE_SERVER_URL];
+  const serverOrigins = [backend.url, process.env.E2E_TILE_SERVER_URL];
   await page.route(
-    ({ origin }) => servers.includes(origin),
+    ({ origin }) => serverOrigins.includes(origin),
     (route) => route.abort(),
   );
   await openApp();
@@ -142,7 +143,7 @@ test('tiles that failed offline load when the connection returns', async ({
   await tileFailure;
 
   await page.unrouteAll({ behavior: 'wait' });
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await dispatchOnlineEvent(page);
 
   await expect(map.locator(`.leaflet-tile-loaded[src$="${TASHKENT_TILE_PATH}"]`)).toBeVisible();
 });

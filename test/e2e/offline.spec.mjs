@@ -1,37 +1,29 @@
 import { runCommand } from '../../dev/launcher/processes.mjs';
-import { startServer } from '../../dev/launcher/server.mjs';
 import { createTermezRestaurant } from './support/apiSteps.mjs';
-import { openRestaurant, openRestaurantTab } from './support/dinerSteps.mjs';
+import { DEMO_RESTAURANT_NAME, startTestServer } from './support/backend.mjs';
+import { dispatchOnlineEvent, openRestaurant, openRestaurantTab } from './support/dinerSteps.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
-
-const RESTAURANT_NAME = 'Chinor Osh Markazi';
 
 const test = baseTest.extend({
   /** A second server, on a backup that is taken before the test starts. */
   restoredServer: async ({ backend }, provide, testInfo) => {
-    const executablePath = process.env.E2E_SERVER_EXECUTABLE;
     const dataDirectory = testInfo.outputPath('backup');
-    await runCommand(executablePath, ['create-backup', dataDirectory], {
+    await runCommand(process.env.E2E_SERVER_EXECUTABLE, ['create-backup', dataDirectory], {
       env: { DATA_DIRECTORY: backend.dataDirectory },
     });
-    const server = await startServer({
-      executablePath,
-      dataDirectory,
-      smtpUrl: backend.smtpSink.url,
-      allowedOrigins: [process.env.E2E_PREVIEW_URL],
-    });
+    const server = await startTestServer({ dataDirectory, smtpUrl: backend.smtpSink.url });
     await provide(server);
     await server.stop();
   },
 });
 
 async function fetchFirstItem(backend) {
-  const { id } = await backend.findRestaurant(RESTAURANT_NAME);
+  const { id } = await backend.findRestaurant(DEMO_RESTAURANT_NAME);
   return (await backend.diner.get(`/restaurants/${id}`)).menu[0].items[0];
 }
 
 async function openMenu(page, t) {
-  await openRestaurant(page, RESTAURANT_NAME);
+  await openRestaurant(page, DEMO_RESTAURANT_NAME);
   await openRestaurantTab(page, t, 'menu');
 }
 
@@ -84,14 +76,14 @@ test('a phone that synced past a restored backup recovers by itself', async ({
   await createTermezRestaurant(backend, { name: 'Chinor Termiz' });
   await openApp();
   await page.getByRole('searchbox').fill('Chinor');
-  const lostCard = page.getByRole('button', { name: 'Chinor Termiz' });
-  await expect(lostCard).toBeVisible();
+  const cardMissingFromBackup = page.getByRole('button', { name: 'Chinor Termiz' });
+  await expect(cardMissingFromBackup).toBeVisible();
 
   await page.route(`${backend.url}/**`, (route) =>
     route.continue({ url: route.request().url().replace(backend.url, restoredServer.url) }),
   );
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await dispatchOnlineEvent(page);
 
-  await expect(lostCard).toBeHidden();
-  await expect(page.getByRole('button', { name: RESTAURANT_NAME })).toBeVisible();
+  await expect(cardMissingFromBackup).toBeHidden();
+  await expect(page.getByRole('button', { name: DEMO_RESTAURANT_NAME })).toBeVisible();
 });

@@ -1,19 +1,23 @@
 import { createApprovedRestaurant, postReview } from './support/apiSteps.mjs';
+import { DEMO_RESTAURANT_NAME } from './support/backend.mjs';
 import {
   getReviewOutcome,
   openRestaurant,
   openRestaurantTab,
   submitReview,
 } from './support/dinerSteps.mjs';
-import { expect, test } from './support/fixtures.mjs';
+import { expect, test as baseTest } from './support/fixtures.mjs';
 import { clickButton } from './support/signedInArea.mjs';
 
-const NAME = 'Sinov Oshxonasi';
+const RESTAURANT_NAME = 'Sinov Oshxonasi';
 
 /** Adds an approved restaurant with one 2-star review, and 20 dishes in each section. */
 async function createRatedRestaurant(backend, { sectionCount = 1 } = {}) {
   const manager = await backend.createClient('manager');
-  const { id } = await createApprovedRestaurant(backend, NAME, { lat: 41.2857, lng: 69.2034 });
+  const { id } = await createApprovedRestaurant(backend, RESTAURANT_NAME, {
+    lat: 41.2857,
+    lng: 69.2034,
+  });
   const menuRows = Array.from(
     { length: sectionCount * 20 },
     (_, index) => `Section ${Math.floor(index / 20)},Dish ${index},45000`,
@@ -24,49 +28,69 @@ async function createRatedRestaurant(backend, { sectionCount = 1 } = {}) {
   return id;
 }
 
-test('a diner reads the menu, rates the place and sees its average change', async ({
-  backend,
-  openApp,
-  page,
-  t,
-}) => {
-  await createRatedRestaurant(backend);
-  await openApp();
-  await openRestaurant(page, NAME);
-  await expect(page.getByRole('button', { name: '2.0 1 review' })).toBeVisible();
+const test = baseTest.extend({
+  /** `openRatedRestaurant(options)` passes `options` to `createRatedRestaurant` and opens the result. */
+  openRatedRestaurant: ({ backend, openApp, page }, provide) =>
+    provide(async (options) => {
+      const id = await createRatedRestaurant(backend, options);
+      await openApp();
+      await openRestaurant(page, RESTAURANT_NAME);
+      return id;
+    }),
+});
+
+test('the menu shows a dish with its price', async ({ openRatedRestaurant, page, t }) => {
+  await openRatedRestaurant();
+
   await openRestaurantTab(page, t, 'menu');
+
   await expect(page.getByRole('button', { name: /^Dish 0 45\D+000\sso'm$/ })).toBeVisible();
+});
+
+test('a sent review changes the average on About', async ({ openRatedRestaurant, page, t }) => {
+  await openRatedRestaurant();
+  await expect(page.getByRole('button', { name: '2.0 1 review' })).toBeVisible();
+
+  await submitReview(page, t, { stars: 5 });
+
+  await expect(page.getByRole('button', { name: '3.5 2 reviews' })).toBeVisible();
+});
+
+test('a sent review changes the average on Home', async ({ openRatedRestaurant, page, t }) => {
+  await openRatedRestaurant();
 
   await submitReview(page, t, { stars: 5 });
   await expect(getReviewOutcome(page, t, 'sent')).toBeVisible();
-
-  await openRestaurantTab(page, t, 'about');
-  await expect(page.getByRole('button', { name: '3.5 2 reviews' })).toBeVisible();
   await clickButton(page, 'Back');
-  await expect(page.getByRole('button', { name: NAME })).toContainText('3.5 (2)');
+
+  await expect(page.getByRole('button', { name: RESTAURANT_NAME })).toContainText('3.5 (2)');
 });
 
-test('the section strip follows the scroll of a 2,000-item menu', async ({
-  backend,
-  openApp,
-  page,
-  t,
-}) => {
-  await createRatedRestaurant(backend, { sectionCount: 100 });
-  await openApp();
-  await openRestaurant(page, NAME);
-  await openRestaurantTab(page, t, 'menu');
+test.describe('in a menu of 2,000 items', () => {
+  test.beforeEach(async ({ openRatedRestaurant, page, t }) => {
+    await openRatedRestaurant({ sectionCount: 100 });
+    await openRestaurantTab(page, t, 'menu');
+  });
 
-  await page.getByRole('radio', { name: 'Section 80' }).click();
-  await expect(page.getByRole('heading', { name: 'Section 80' })).toBeInViewport();
-  await page.getByText('Dish 1601').hover();
-  const nextChip = page.getByRole('radio', { name: 'Section 81' });
-  await expect(async () => {
-    await page.mouse.wheel(0, 400);
-    expect(await nextChip.isChecked()).toBe(true);
-  }).toPass({ timeout: 20_000 });
+  test('a chip of the section strip scrolls to its section', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Section 80' }).click();
 
-  await expect(nextChip).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('heading', { name: 'Section 80' })).toBeInViewport();
+  });
+
+  test('the section strip follows the scroll', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Section 80' }).click();
+    await expect(page.getByRole('heading', { name: 'Section 80' })).toBeInViewport();
+    await page.getByText('Dish 1601').hover();
+    const nextChip = page.getByRole('radio', { name: 'Section 81' });
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 400);
+      expect(await nextChip.isChecked()).toBe(true);
+    }).toPass({ timeout: 20_000 });
+
+    await expect(nextChip).toBeInViewport({ ratio: 1 });
+  });
 });
 
 test('acceptance check 5: a missing map app falls back to its web route', async ({
@@ -76,7 +100,7 @@ test('acceptance check 5: a missing map app falls back to its web route', async 
   page,
 }) => {
   await context.route('https://www.google.com/**', (route) => route.fulfill({ body: 'Route' }));
-  const { name, lat, lng } = await backend.findRestaurant('Chinor Osh Markazi');
+  const { name, lat, lng } = await backend.findRestaurant(DEMO_RESTAURANT_NAME);
   await openApp();
   await openRestaurant(page, name);
 
@@ -93,15 +117,12 @@ test('acceptance check 5: a missing map app falls back to its web route', async 
 });
 
 test('acceptance check 8: an offline review is sent after reconnecting', async ({
-  backend,
   context,
-  openApp,
+  openRatedRestaurant,
   page,
   t,
 }) => {
-  await createRatedRestaurant(backend);
-  await openApp();
-  await openRestaurant(page, NAME);
+  await openRatedRestaurant();
   await openRestaurantTab(page, t, 'reviews');
   await context.setOffline(true);
 
@@ -121,7 +142,7 @@ test('acceptance check 9: a second review within an hour is blocked', async ({
   t,
 }) => {
   await openApp();
-  await openRestaurant(page, 'Chinor Osh Markazi');
+  await openRestaurant(page, DEMO_RESTAURANT_NAME);
   await submitReview(page, t, { stars: 5 });
   await expect(getReviewOutcome(page, t, 'sent')).toHaveText('Thank you');
 
@@ -133,22 +154,20 @@ test('acceptance check 9: a second review within an hour is blocked', async ({
 
 test('the server stores a review once when its response is lost', async ({
   backend,
-  openApp,
+  openRatedRestaurant,
   page,
   t,
 }) => {
-  const id = await createRatedRestaurant(backend);
-  async function loseResponse(route) {
+  const id = await openRatedRestaurant();
+  async function dropResponse(route) {
     await route.fetch();
     await route.abort();
   }
-  await page.route(`${backend.url}/reviews`, loseResponse, { times: 1 });
-  await openApp();
-  await openRestaurant(page, NAME);
+  await page.route(`${backend.url}/reviews`, dropResponse, { times: 1 });
 
   await submitReview(page, t, { stars: 4 });
 
-  await expect(page.getByText(`Your review of ${NAME} was sent`)).toBeVisible();
+  await expect(page.getByText(`Your review of ${RESTAURANT_NAME} was sent`)).toBeVisible();
   const { items } = await backend.diner.get(`/restaurants/${id}/reviews`);
   expect(items.map((review) => review.stars)).toEqual([4, 2]);
 });

@@ -1,11 +1,11 @@
+import { DEMO_RESTAURANT_NAME } from './support/backend.mjs';
 import { expect, test } from './support/fixtures.mjs';
 import { openScanner, scanCode } from './support/mapSteps.mjs';
-
-const RESTAURANT_NAME = 'Chinor Osh Markazi';
+import { clickButton } from './support/signedInArea.mjs';
 
 async function expectMenuWithTable(page) {
   await expect(page.getByRole('button', { name: 'Search the menu' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: RESTAURANT_NAME })).toBeVisible();
+  await expect(page.getByRole('heading', { name: DEMO_RESTAURANT_NAME })).toBeVisible();
   await expect(page.getByText('Table attached')).toBeVisible();
 }
 
@@ -18,7 +18,7 @@ test('acceptance check 6: the code of table T5 opens the menu with its table', a
   await openScanner(page, t);
 
   await page.getByRole('button', { name: 'Simulate a scan' }).click();
-  await page.getByRole('button', { name: `${RESTAURANT_NAME} · T5` }).click();
+  await page.getByRole('button', { name: `${DEMO_RESTAURANT_NAME} · T5` }).click();
 
   await expectMenuWithTable(page);
 });
@@ -37,10 +37,12 @@ test('acceptance check 7: an unrelated code is not a restaurant code', async ({
 });
 
 test('an app link opens the menu after onboarding', async ({ backend, openApp, page }) => {
-  const table = backend.demoTables.find(({ restaurantName }) => restaurantName === RESTAURANT_NAME);
+  const table = backend.demoTables.find(
+    ({ restaurantName }) => restaurantName === DEMO_RESTAURANT_NAME,
+  );
   await openApp({ settings: null, path: table.url.slice(backend.url.length) });
 
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await clickButton(page, 'Continue');
 
   await expectMenuWithTable(page);
 });

@@ -22,13 +22,17 @@ export function chooseStars(page, t, count) {
 export async function submitReview(page, t, { stars, comment = '' }) {
   await clickButton(page, t('rate.title'));
   await chooseStars(page, t, stars);
-  for (const yesButton of await page
-    .getByRole('radio', { name: t('common.yes'), exact: true })
-    .all()) {
+  const yesButtons = page.getByRole('radio', { name: t('common.yes'), exact: true });
+  for (const yesButton of await yesButtons.all()) {
     await yesButton.click();
   }
   await page.getByLabel(t('rate.comment')).fill(comment);
   await clickButton(page, t('rate.send'));
+}
+
+/** Tells the network stand-in that the connection has returned. */
+export function dispatchOnlineEvent(page) {
+  return page.evaluate(() => window.dispatchEvent(new Event('online')));
 }
 
 /**

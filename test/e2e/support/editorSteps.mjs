@@ -7,8 +7,8 @@ export function getDragHandle(page, t, name) {
   return page.getByRole('button', { name: t('common.move.handle', { name }), exact: true });
 }
 
-/** Presses `element` of a sortable entry and holds it until the entry has grown for the drag. */
-export async function startDrag(page, element) {
+/** Presses `element` of a sortable entry and holds it until the entry is scaled up for the drag. */
+async function startDrag(page, element) {
   // A sortable grid ignores presses until it has positioned its entries, 100 ms after mounting.
   const entry = element.locator('xpath=ancestor::*[contains(@style, "position:")][1]');
   await expect(entry).toHaveCSS('position', 'absolute');
@@ -23,14 +23,17 @@ export async function tapDragHandle(page, t, name) {
   await page.mouse.up();
 }
 
-/** Drags the entry `name` onto the entry `targetName`, and drops it once that has made room. */
-export async function dragEntry(page, t, name, targetName) {
-  const targetHandle = getDragHandle(page, t, targetName);
-  await startDrag(page, getDragHandle(page, t, name));
-  const { x, y, width, height } = await targetHandle.boundingBox();
+/** Drags `element` onto `target` in a sortable grid, and drops it once `target` has moved. */
+export async function dragElement(page, element, target) {
+  await startDrag(page, element);
+  const { x, y, width, height } = await target.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 40 });
-  await expect.poll(async () => (await targetHandle.boundingBox()).y).not.toBe(y);
+  await expect.poll(() => target.boundingBox()).not.toMatchObject({ x, y });
   await page.mouse.up();
+}
+
+export function dragEntry(page, t, name, targetName) {
+  return dragElement(page, getDragHandle(page, t, name), getDragHandle(page, t, targetName));
 }
 
 export async function addSection(page, t, title) {

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { test as baseTest, expect } from '@playwright/test';
 import { startBackend } from './backend.mjs';
+import { openSignedInArea } from './signedInArea.mjs';
 
 const { createTranslator } = createRequire(import.meta.url)('../../../utils/translation');
 
@@ -43,6 +44,13 @@ export const test = baseTest.extend({
     });
     expect(pageErrors).toEqual([]);
   },
+
+  /** `openAppAs('manager')` opens the Dashboard, and `openAppAs('curator')` the Curator Queue. */
+  openAppAs: ({ openApp, page, t }, provide) =>
+    provide(async (role) => {
+      await openApp({ loginName: role });
+      await openSignedInArea(page, t, role);
+    }),
 });
 
 /** Runs in the page before every load. Storage is filled once, so that a reload is a restart. */
