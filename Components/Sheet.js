@@ -36,7 +36,7 @@ export function Sheet({ title, isOpen, onClose, children }) {
     isPresentedRef.current = isOpen;
   }, [isOpen]);
 
-  // Also called after `dismiss()`; only a swipe or a press on the backdrop is news to the parent.
+  // Also called after `dismiss()`; only a swipe or a press on the backdrop calls `onClose`.
   function handleDismiss() {
     if (!isPresentedRef.current) return;
     isPresentedRef.current = false;

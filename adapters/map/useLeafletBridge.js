@@ -6,7 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 const BACKGROUND_PATTERN = { path: STAR_TILE_PATH, size: STAR_TILE_SIZE };
 
 /**
- * Keeps leafletPage.html in step with the props of a MapView. Returns the handler for the messages
+ * Synchronises leafletPage.html with the props of a MapView. Returns the handler for the messages
  * that the page sends.
  *
  * @param {import('.').MapViewProps} props

@@ -1,7 +1,7 @@
 import { sendProblem } from './responses';
 
 /**
- * Makes the fake server misbehave. A `route` is a method and a path, such as `POST /reviews`, or
+ * Injects faults into the fake server. A `route` is a method and a path, such as `POST /reviews`, or
  * `*` for every request. Each control returns a function that ends the fault.
  */
 export function createFaults() {
@@ -15,7 +15,7 @@ export function createFaults() {
     };
   }
 
-  function middleware(request, response, next) {
+  function applyFault(request, response, next) {
     const routes = ['*', `${request.method} ${request.path}`];
     const fault = [...activeFaults].findLast(({ route }) => routes.includes(route));
     if (fault) fault.handleRequest(request, response, next);
@@ -54,5 +54,5 @@ export function createFaults() {
       addFault('*', (_request, response) => response.send('<h1>Wi-Fi</h1>')),
   };
 
-  return { middleware, controls };
+  return { applyFault, controls };
 }

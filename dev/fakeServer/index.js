@@ -27,7 +27,6 @@ const ROUTE_MODULES = [
   addQuestionnaireRoutes,
   addTableRoutes,
   addFeedbackRoutes,
-
   // Curators
   addCuratorRoutes,
 ];
@@ -58,7 +57,7 @@ export async function startFakeServer(clock) {
       express.json(),
       express.raw({ type: () => true, limit: '12mb' }),
       recordRequest,
-      faults.middleware,
+      faults.applyFault,
     )
     .use(['/manager', '/curator', '/account'], requireSession(database))
     .use(router, (_request, response) => sendProblem(response, 404, 'not_found'))

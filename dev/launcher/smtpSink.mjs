@@ -7,7 +7,7 @@ const MESSAGE_TIMEOUT_MS = 30_000;
 
 /**
  * Starts an SMTP server on a free loopback port that delivers nothing. Each mail is decoded to
- * `{to, subject, text}`, appended to `messages` and passed to `onMessage`.
+ * `{to, subject, text}`, passed to `onMessage` and stored for `waitForMessage`.
  */
 export async function startSmtpSink({ onMessage } = {}) {
   const messages = [];
@@ -42,7 +42,6 @@ export async function startSmtpSink({ onMessage } = {}) {
 
   return {
     url: `smtp://${LOOPBACK_ADDRESS}:${listener.address().port}`,
-    messages,
     waitForMessage,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };

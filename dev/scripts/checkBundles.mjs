@@ -2,6 +2,7 @@
 // development module.
 import fs from 'node:fs';
 import path from 'node:path';
+import { OFFLINE_EXPO_VARIABLES } from '../launcher/expo.mjs';
 import { BUILD_DIRECTORY } from '../launcher/paths.mjs';
 import { runCommand } from '../launcher/processes.mjs';
 
@@ -13,13 +14,7 @@ const PRINTED_PART_COUNT = 15;
 await runCommand(
   'npx',
   ['expo', 'export', '--no-bytecode', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-  {
-    env: {
-      EXPO_PUBLIC_SERVER_URL: 'https://piyola.example',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
-  },
+  { env: { ...OFFLINE_EXPO_VARIABLES, EXPO_PUBLIC_SERVER_URL: 'https://piyola.example' } },
 );
 
 const readOutputFile = (fileName) => fs.readFileSync(path.join(OUTPUT_DIRECTORY, fileName));

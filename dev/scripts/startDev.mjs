@@ -18,6 +18,7 @@ const SERVER_PORT = 8080;
 const EXPO_PORT = 8081;
 const PREVIEW_TABLE_LABEL = 'T5';
 const PREVIEW_TABLE_COUNT = 3;
+const COLUMN_WIDTH = 22;
 
 const { values: options } = parseArgs({
   options: { localhost: { type: 'boolean' }, 'server-only': { type: 'boolean' } },
@@ -87,12 +88,9 @@ printSection(
 process.exit((await Promise.race(services.map(({ exited }) => exited))) ?? 1);
 
 function printSection(title, rows) {
-  const lines = rows.map(
-    (cells) =>
-      `  ${cells
-        .map((cell) => cell.padEnd(22))
-        .join('')
-        .trimEnd()}`,
-  );
-  console.log(['', title, ...lines].join('\n'));
+  console.log(`\n${title}`);
+  for (const cells of rows) {
+    const line = cells.map((cell) => cell.padEnd(COLUMN_WIDTH)).join('');
+    console.log(`  ${line.trimEnd()}`);
+  }
 }

@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import express from 'express';
 import sharp from 'sharp';
+import { LOOPBACK_ADDRESS } from '../launcher/network.mjs';
 import { drawTile } from './drawTile.mjs';
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="264" height="84" viewBox="0 0 88 28">
@@ -14,7 +15,7 @@ async function sendImage(response, svg) {
   response.set('Cache-Control', 'max-age=3600').type('png').send(image);
 }
 
-export async function startTileServer({ bindHost = '127.0.0.1', publicHost = bindHost } = {}) {
+export async function startTileServer({ bindHost = LOOPBACK_ADDRESS, publicHost = bindHost } = {}) {
   const httpServer = express()
     .get(['/', '/logo.png'], (_request, response) => sendImage(response, LOGO_SVG))
     .get(/^\/\d+\/(?<x>\d{1,7})\/(?<y>\d{1,7})\.png$/, ({ params }, response) =>

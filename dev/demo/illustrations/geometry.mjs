@@ -30,7 +30,7 @@ export function getArcPositions(count, radius, startAngle, endAngle) {
 }
 
 /** Converts `[x, y, angle]` tuples to positions. */
-export function toPositions(...tuples) {
+export function createPositions(...tuples) {
   return tuples.map(([x, y, angle = 0]) => ({ x, y, angle }));
 }
 

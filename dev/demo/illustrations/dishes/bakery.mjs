@@ -1,5 +1,6 @@
 import { drawMotifRing } from '../ceramics.mjs';
 import {
+  createPositions,
   getBlobOutline,
   getCrescentOutline,
   getCurveOutline,
@@ -9,7 +10,6 @@ import {
   getSteps,
   ORIGIN,
   scatterPositions,
-  toPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
 import { drawBlueberry, drawRaspberry } from '../parts/berries.mjs';
@@ -184,8 +184,8 @@ export function drawCroissant(random) {
     segments,
     drawSmallBowl(jamPosition, 98),
     drawDollop(random, jamPosition, 76, '#ee8410'),
-    toPositions([-125, 250], [165, 205]).map((position) => drawRaspberry(random, position)),
-    toPositions([-75, 300], [135, 268], [218, 228]).map(drawBlueberry),
+    createPositions([-125, 250], [165, 205]).map((position) => drawRaspberry(random, position)),
+    createPositions([-75, 300], [135, 268], [218, 228]).map(drawBlueberry),
     drawLeafSprig({ ...jamPosition, angle: -30, scale: 0.55 }),
   ];
 }

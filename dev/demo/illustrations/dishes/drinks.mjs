@@ -1,11 +1,11 @@
 import { CERAMICS, drawMotifRing } from '../ceramics.mjs';
 import {
+  createPositions,
   getBlobOutline,
   getCrescentOutline,
   getSteps,
   scatterPositions,
   spreadPositions,
-  toPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
 import { drawFlakes, drawLeafSprig, drawSpice } from '../parts/garnish.mjs';
@@ -107,7 +107,7 @@ export function drawGreenTea(random) {
   const fruitCenter = { x: -185, y: 225 };
   return [
     drawTeapot({ x: -80, y: -105, angle: -14 }),
-    toPositions([268, 30], [92, 252]).map((position) =>
+    createPositions([268, 30], [92, 252]).map((position) =>
       drawSmallBowl(position, 136, drawTea(random, '#d8a828')),
     ),
     drawSmallBowl(fruitCenter, 112),
@@ -157,7 +157,7 @@ export function drawCappuccino(random) {
     88: '#a45a1e',
     100: '#7a3a12',
   });
-  const beans = toPositions([-300, 175, 20], [-262, 232, 100], [-325, 112, -40]);
+  const beans = createPositions([-300, 175, 20], [-262, 232, 100], [-325, 112, -40]);
   return [
     drawSoftSpot({ x: 36, y: 48 }, 400, 400, '#2a1404', 1),
     drawSolid(GLAZE, { angle: 24 }, drawEllipse(84, 36, '#f4f0e6', { x: 335 })),

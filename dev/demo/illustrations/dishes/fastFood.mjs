@@ -1,10 +1,10 @@
 import {
+  createPositions,
   getBlobOutline,
   getCurveOutline,
   getRingPositions,
   ORIGIN,
   spreadPositions,
-  toPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
 import {
@@ -127,10 +127,10 @@ export function drawBurger(random) {
           '#fbb61c',
         ),
       ),
-      toPositions([-105, 42], [100, 34]).map((position) =>
+      createPositions([-105, 42], [100, 34]).map((position) =>
         drawTomatoSlice(random, { ...position, scale: 1.55 }),
       ),
-      drawOnionRings(random, toPositions([-20, 118, 0], [40, 112, -20]), ['#a8487f']),
+      drawOnionRings(random, createPositions([-20, 118, 0], [40, 112, -20]), ['#a8487f']),
       drawSolid(BUN, { y: -62 }, [
         drawOval(236, 196, crust),
         drawSoftSpot({ x: -70, y: -76, angle: -30 }, 110, 60, '#ffe8b8', 0.5),

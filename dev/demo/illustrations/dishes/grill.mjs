@@ -1,4 +1,5 @@
 import {
+  createPositions,
   getArcOutline,
   getArcPositions,
   getBlobOutline,
@@ -9,7 +10,6 @@ import {
   getSteps,
   scatterPositions,
   spreadPositions,
-  toPositions,
 } from '../geometry.mjs';
 import { createMaterial, drawSolid } from '../materials.mjs';
 import {
@@ -111,7 +111,7 @@ export function drawShashlik(random) {
     getArcPositions(3, 268, -140, -95).map((position) => drawTomatoSlice(random, position)),
     skewers,
     drawOnionSalad(random, getArcPositions(3, 250, 42, 86)),
-    toPositions([-92, 268, 10], [-160, 250, 50]).map(drawCherryTomato),
+    createPositions([-92, 268, 10], [-160, 250, 50]).map(drawCherryTomato),
     drawChoppedHerbs(random, 50, 290),
     drawPomegranateSeeds(random, 14, 110, { x: 110, y: 220 }),
   ];
@@ -161,7 +161,7 @@ export function drawQozonKabob(random) {
       drawRoastPotato(random, { ...position, angle: position.angle + random.nextOffset(50) }),
     ),
     drawMeatChunks(random, spreadPositions(random, 12, 172), 'grilled', 74, 56),
-    drawOnionSalad(random, toPositions([0, -6])),
+    drawOnionSalad(random, createPositions([0, -6])),
     drawChoppedHerbs(random, 90, 310),
     drawDill(random, { x: -20, y: 10, angle: -40 }),
     drawChili({ x: 110, y: 170, angle: -40, scale: 0.85 }),
@@ -217,7 +217,7 @@ export function drawFriedFish(random) {
   return [
     drawJuice(random, '#e0a030'),
     getArcPositions(4, 262, 205, 275).map((position) => drawParsley(random, position)),
-    drawOnionSalad(random, toPositions([-150, -185], [-50, -232])),
+    drawOnionSalad(random, createPositions([-150, -185], [-50, -232])),
     drawCarp({ x: -6, y: 0, angle: -20 }),
     getArcPositions(3, 240, 112, 72).map((position) => drawLemonSlice(random, position)),
     drawSauceBowl(random, { x: 226, y: 150 }, 92, TOMATO_SAUCE_COLOR),

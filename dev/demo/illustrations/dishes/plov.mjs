@@ -1,10 +1,10 @@
 import { darkenColor } from '../colors.mjs';
 import {
+  createPositions,
   getArcPositions,
   getRingPositions,
   scatterPositions,
   spreadPositions,
-  toPositions,
 } from '../geometry.mjs';
 import {
   drawChoppedHerbs,
@@ -74,7 +74,7 @@ export function drawWeddingPlov(random) {
     drawCumin(random),
     drawMeatChunks(random, spreadPositions(random, 12, 160), 'braised', 54, 42),
     drawQaziSlices(random, getArcPositions(3, 258, 0, 36)),
-    toPositions([-250, 62, 150], [-256, -30, 215]).map(drawEggHalf),
+    createPositions([-250, 62, 150], [-256, -30, 215]).map(drawEggHalf),
     drawScallions(random, 16, 190),
     drawPomegranateSeeds(random, 14, 230),
     drawParsley(random, { x: 6, y: 0, angle: -60, scale: 0.8 }),
@@ -111,7 +111,7 @@ export function drawSamarkandPlov(random) {
     drawCumin(random),
     drawMeatChunks(random, spreadPositions(random, 7, 140), 'braised', 62, 42),
     drawChili({ x: -90, y: -195, angle: -28 }, '#5d9c1e'),
-    toPositions([238, 70, 30], [196, 150, 70]).map(drawEggHalf),
+    createPositions([238, 70, 30], [196, 150, 70]).map(drawEggHalf),
     drawScallions(random, 16, 160),
     drawPomegranateSeeds(random, 12, 200),
   ];

@@ -1,4 +1,4 @@
-import { getRingPositions, ORIGIN, spreadPositions, toPositions } from '../geometry.mjs';
+import { createPositions, getRingPositions, ORIGIN, spreadPositions } from '../geometry.mjs';
 import {
   drawChoppedHerbs,
   drawLeaf,
@@ -20,7 +20,7 @@ export function drawAchichuk(random) {
     ),
     drawOnionRings(random, spreadPositions(random, 26, 240)),
     drawScallions(random, 16, 260),
-    toPositions([-190, -90, 200], [130, 150, 40], [120, -170, -60], [-130, 170, 120]).map(
+    createPositions([-190, -90, 200], [130, 150, 40], [120, -170, -60], [-130, 170, 120]).map(
       (position) => drawLeaf({ ...position, scale: 0.75 }, PURPLE_BASIL_COLOR),
     ),
     drawChoppedHerbs(random, 50, 290),

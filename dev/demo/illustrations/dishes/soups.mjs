@@ -1,4 +1,4 @@
-import { scatterPositions, spreadPositions, toPositions } from '../geometry.mjs';
+import { createPositions, scatterPositions, spreadPositions } from '../geometry.mjs';
 import {
   drawChoppedHerbs,
   drawDill,
@@ -33,19 +33,19 @@ export function drawShurpa(random) {
       drawPeppers(6),
     ]),
     drawPeppers(3),
-    drawVegetablePieces(random, toPositions([-185, 70, 70], [-60, 205, 10], [130, -185, 30]), {
+    drawVegetablePieces(random, createPositions([-185, 70, 70], [-60, 205, 10], [130, -185, 30]), {
       radius: 88,
       colors: POTATO_COLORS,
       squareness: 0.15,
     }),
     drawVegetablePieces(
       random,
-      toPositions([-175, -125, -40], [215, 30, 80], [-50, -225, 0], [140, 195, -40]),
+      createPositions([-175, -125, -40], [215, 30, 80], [-50, -225, 0], [140, 195, -40]),
       { radius: 60, colors: CARROT_COLORS, squareness: 0.2 },
     ),
     drawMeatChunks(
       random,
-      toPositions([84, 64, 50], [-52, 52, -60], [0, -70, -15]),
+      createPositions([84, 64, 50], [-52, 52, -60], [0, -70, -15]),
       'boiled',
       84,
       62,
