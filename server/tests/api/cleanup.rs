@@ -15,7 +15,7 @@ use crate::support::TestApp;
 
 const ONE_SECOND: TimeDelta = TimeDelta::seconds(1);
 
-async fn clean_up_a_second_later(app: &TestApp) {
+async fn run_cleanup_after_one_second(app: &TestApp) {
     app.clock.advance_by(ONE_SECOND);
     delete_expired_data(&app.state).await.unwrap();
 }
@@ -37,7 +37,7 @@ async fn only_expired_sessions_are_deleted() {
     app.clock.advance_by(TimeDelta::days(30) - ONE_SECOND);
     let recent_manager = app.create_user(Role::Manager).await;
 
-    clean_up_a_second_later(&app).await;
+    run_cleanup_after_one_second(&app).await;
 
     let session_count = session::Entity::find().count(&app.state.database.reader);
     assert_eq!(session_count.await.unwrap(), 1);
@@ -57,7 +57,7 @@ async fn only_expired_codes_are_deleted() {
     app.request_code("/auth/register", "recent@piyola.test")
         .await;
 
-    clean_up_a_second_later(&app).await;
+    run_cleanup_after_one_second(&app).await;
 
     let codes = verification_code::Entity::find().all(&app.state.database.reader);
     let emails: Vec<String> = codes
@@ -87,7 +87,7 @@ async fn only_unattached_photos_of_7_days_are_deleted() {
     let younger_id = restaurant.manager.create_photo().await;
     app.clock.advance_by(TimeDelta::days(7) - ONE_SECOND * 2);
 
-    clean_up_a_second_later(&app).await;
+    run_cleanup_after_one_second(&app).await;
 
     for (id, expected_status) in [
         (unattached_id, 404),
@@ -115,7 +115,7 @@ async fn only_photo_directories_without_a_row_for_7_days_are_deleted() {
     let recent_orphan_directory = touch_photo_directory(&app, &Uuid::new_v4().to_string());
     app.clock.advance_by(TimeDelta::days(7) - ONE_SECOND * 2);
 
-    clean_up_a_second_later(&app).await;
+    run_cleanup_after_one_second(&app).await;
 
     assert!(!old_orphan_directory.exists());
     assert!(recent_orphan_directory.exists());
@@ -130,7 +130,7 @@ async fn photo_directories_older_than_the_database_are_kept() {
     app.clock.advance_by(TimeDelta::days(30));
     app.create_draft(json!({})).await;
 
-    clean_up_a_second_later(&app).await;
+    run_cleanup_after_one_second(&app).await;
 
     assert!(directory.exists());
 }

@@ -66,7 +66,19 @@ async fn subscription_replaces_the_previous_one() {
 }
 
 #[tokio::test]
-async fn invalid_token_is_unauthorized_and_public_events_continue() {
+async fn invalid_token_is_unauthorized() {
+    let app = TestApp::new().await;
+
+    let client = app.subscribe_to_events(&[], Some("invalid")).await;
+
+    assert_eq!(
+        client.handshake_messages,
+        [json!({ "type": "unauthorized" })]
+    );
+}
+
+#[tokio::test]
+async fn public_events_continue_after_an_invalid_token() {
     let app = TestApp::new().await;
     let restaurant_id = Uuid::new_v4();
     let mut client = app
@@ -77,11 +89,8 @@ async fn invalid_token_is_unauthorized_and_public_events_continue() {
         .events
         .publish_event(Event::RestaurantChanged { restaurant_id });
 
-    assert_eq!(
-        client.handshake_messages,
-        [json!({ "type": "unauthorized" })]
-    );
-    assert_eq!(client.take_messages().await.len(), 1);
+    let expected = json!({ "type": "restaurantChanged", "restaurantId": restaurant_id });
+    assert_eq!(client.take_messages().await, [expected]);
 }
 
 #[tokio::test]
@@ -139,18 +148,29 @@ async fn connection_beyond_the_cap_is_refused() {
 }
 
 #[tokio::test]
-async fn idle_socket_is_closed_and_frees_its_connection() {
+async fn idle_socket_is_closed() {
+    let app = TestApp::with_config(Config {
+        event_idle_timeout: Duration::ZERO,
+        ..Config::from_variables(&build_variables(&[])).unwrap()
+    })
+    .await;
+
+    assert!(closes_socket_after(&app, Vec::new()).await);
+}
+
+#[tokio::test]
+async fn idle_timeout_frees_the_connection() {
     let variables = build_variables(&[("MAX_EVENT_CONNECTIONS", "1")]);
     let app = TestApp::with_config(Config {
         event_idle_timeout: Duration::ZERO,
         ..Config::from_variables(&variables).unwrap()
     })
     .await;
+    closes_socket_after(&app, Vec::new()).await;
 
-    assert!(closes_socket_after(&app, Vec::new()).await);
-    app.request_event_socket()
-        .await
-        .assert_status_switching_protocols();
+    let response = app.request_event_socket().await;
+
+    response.assert_status_switching_protocols();
 }
 
 #[tokio::test]

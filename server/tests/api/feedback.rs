@@ -93,6 +93,19 @@ async fn period_is_30_days_by_default() {
 
     app.clock.advance_by(TimeDelta::days(1));
     assert_review_count(&restaurant, "", 0).await;
+}
+
+#[tokio::test]
+async fn period_of_90_days_includes_older_reviews() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_approved_restaurant(json!({})).await;
+    restaurant.create_review(json!({})).await;
+
+    app.clock.advance_by(TimeDelta::days(29));
+    // A request extends the manager's session.
+    read_json(restaurant.get_as_manager("")).await;
+    app.clock.advance_by(TimeDelta::days(1));
+
     assert_review_count(&restaurant, "periodDays=90", 1).await;
 }
 

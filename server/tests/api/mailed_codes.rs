@@ -37,7 +37,7 @@ async fn code_works_after_four_wrong_attempts() {
 }
 
 #[tokio::test]
-async fn code_is_void_after_five_wrong_attempts() {
+async fn code_is_invalidated_after_five_wrong_attempts() {
     assert_invalid_code(&confirm_after_wrong_attempts(5).await);
 }
 
@@ -68,7 +68,7 @@ async fn only_one_of_two_simultaneous_confirmations_succeeds() {
 }
 
 #[tokio::test]
-async fn new_code_replaces_a_void_one() {
+async fn new_code_replaces_an_invalidated_one() {
     let app = TestApp::new().await;
     app.request_code(ROUTE, EMAIL).await;
     for _ in 0..5 {

@@ -18,7 +18,6 @@ mod menu_import;
 mod menu_import_files;
 mod menus;
 mod notifications;
-mod ownership;
 mod password_reset;
 mod photo_attachments;
 mod photo_files;

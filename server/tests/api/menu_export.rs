@@ -3,21 +3,37 @@ use serde_json::json;
 use crate::support::{TestApp, pick_item_fields, read_xlsx_rows};
 
 #[tokio::test]
+async fn export_is_an_xlsx_attachment() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+
+    let response = restaurant.get_as_manager("/menu/export").await;
+
+    response.assert_header("content-disposition", "attachment; filename=\"menu.xlsx\"");
+}
+
+#[tokio::test]
 async fn empty_menu_exports_the_template() {
     let app = TestApp::new().await;
     let restaurant = app.create_draft(json!({})).await;
 
     let response = restaurant.get_as_manager("/menu/export?language=uz").await;
 
-    response.assert_header("content-disposition", "attachment; filename=\"menu.xlsx\"");
     assert_eq!(
         read_xlsx_rows(&response),
         [["Boʻlim", "Nomi", "Tavsif", "Narxi", "Vazni", "Birlik"]]
     );
-    assert_eq!(
-        restaurant.import_menu(response.as_bytes()).await["sections"],
-        json!([])
-    );
+}
+
+#[tokio::test]
+async fn template_imports_as_an_empty_menu() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+    let template = restaurant.get_as_manager("/menu/export?language=uz").await;
+
+    let result = restaurant.import_menu(template.as_bytes()).await;
+
+    assert_eq!(result["sections"], json!([]));
 }
 
 #[tokio::test]

@@ -17,14 +17,10 @@ async fn new_items_follow_the_stored_ones() {
         .import_menu("section,name,price\nOsh,Plov,45000")
         .await;
 
-    let result = restaurant
+    restaurant
         .import_menu("section,name,price\nBar,Choy,6000\nOsh,Lagan,90000")
         .await;
 
-    assert_eq!(
-        pick_fields(&result["sections"], &["title", "isNew"]),
-        json!([["Osh", false], ["Bar", true]])
-    );
     assert_eq!(
         restaurant
             .read_item_fields(&["name", "position", "available"])
@@ -34,17 +30,35 @@ async fn new_items_follow_the_stored_ones() {
 }
 
 #[tokio::test]
-async fn dry_run_previews_each_action_and_changes_nothing() {
+async fn result_marks_the_new_sections() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+    restaurant
+        .import_menu("section,name,price\nOsh,Plov,45000")
+        .await;
+
+    let result = restaurant
+        .import_menu("section,name,price\nBar,Choy,6000\nOsh,Lagan,90000")
+        .await;
+
+    assert_eq!(
+        pick_fields(&result["sections"], &["title", "isNew"]),
+        json!([["Osh", false], ["Bar", true]])
+    );
+}
+
+#[tokio::test]
+async fn dry_run_previews_each_action() {
     let app = TestApp::new().await;
     let restaurant = app.create_draft(json!({})).await;
     restaurant
         .import_menu("name,price\nPlov,45000\nManti,38000")
         .await;
 
-    let file = "name,price\nPlov,45000\nManti,40000\nSomsa,12000";
-    let result = read_json(restaurant.post_import("?dryRun", file)).await;
+    let result = restaurant
+        .preview_import("name,price\nPlov,45000\nManti,40000\nSomsa,12000")
+        .await;
 
-    assert_eq!(result["applied"], false);
     assert_eq!(
         pick_item_fields(&result["sections"], &["row", "action", "previousPriceUzs"]),
         json!([
@@ -53,9 +67,21 @@ async fn dry_run_previews_each_action_and_changes_nothing() {
             [4, "add", null]
         ])
     );
+}
+
+#[tokio::test]
+async fn dry_run_changes_nothing() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+    restaurant.import_menu("name,price\nManti,38000").await;
+
+    let file = "name,price\nManti,40000\nSomsa,12000";
+    let result = read_json(restaurant.post_import("?dryRun", file)).await;
+
+    assert_eq!(result["applied"], false);
     assert_eq!(
         restaurant.read_item_fields(&["priceUzs"]).await,
-        json!([[45_000], [38_000]])
+        json!([[38_000]])
     );
 }
 

@@ -135,7 +135,7 @@ async fn row_numbers_are_those_of_a_spreadsheet() {
 }
 
 #[tokio::test]
-async fn unclosed_quote_is_refused_instead_of_swallowing_later_rows() {
+async fn unclosed_quote_is_refused_with_its_row() {
     let response = post_file("name,price,description\nManti,38000,\"5 dona\nChoy,6000,").await;
 
     response.assert_problem(422, "unreadable_file");
@@ -187,7 +187,7 @@ async fn visible_sheets_become_sections() {
     let mut workbook = build_xlsx(&[
         ("Notes", "Updated in January"),
         ("Oshxona", "name,price\nManti,38000"),
-        ("Bar", "name,price\nChoy,6000\nKofe,?"),
+        ("Bar", "name,price\nChoy,6000"),
         ("Old", "name,price\nSomsa,5000"),
     ]);
     workbook
@@ -201,6 +201,17 @@ async fn visible_sheets_become_sections() {
         collect_field(&result["sections"], "title"),
         ["Oshxona", "Bar"]
     );
+}
+
+#[tokio::test]
+async fn row_error_names_its_sheet() {
+    let mut workbook = build_xlsx(&[
+        ("Oshxona", "name,price\nManti,38000"),
+        ("Bar", "name,price\nChoy,6000\nKofe,?"),
+    ]);
+
+    let result = preview_file(workbook.save_to_buffer().unwrap()).await;
+
     assert_eq!(
         pick_fields(&result["errors"], &["sheet", "row"]),
         json!([["Bar", 3]])

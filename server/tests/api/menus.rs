@@ -26,7 +26,7 @@ fn put_order(restaurant: &TestRestaurant, order: &[(&str, &[&str])]) -> TestRequ
 }
 
 #[tokio::test]
-async fn new_item_goes_live_at_once() {
+async fn new_item_is_public_immediately() {
     let app = TestApp::new().await;
     let restaurant = app.create_approved_restaurant(json!({})).await;
     let section_id = restaurant.create_section("Mains").await;
@@ -79,7 +79,7 @@ async fn renamed_section_keeps_its_items() {
 }
 
 #[tokio::test]
-async fn updated_item_goes_live_at_once() {
+async fn updated_item_is_public_immediately() {
     let app = TestApp::new().await;
     let restaurant = app.create_approved_restaurant(json!({})).await;
     let section_id = restaurant.create_section("Mains").await;

@@ -163,12 +163,11 @@ async fn each_decision_mails_the_manager() {
 }
 
 #[tokio::test]
-async fn rejection_is_mailed_in_the_managers_language_with_the_text_as_typed() {
+async fn decision_is_mailed_in_the_managers_language() {
     let app = TestApp::new().await;
-    let restaurant = app
-        .create_pending_restaurant(json!({ "name": "<b>Osh & Non</b>" }))
-        .await;
+    let restaurant = app.create_pending_restaurant(json!({})).await;
     let email = &restaurant.manager.email;
+    // Confirming a code stores the language of its request.
     app.diner
         .post("/auth/reset")
         .json(&json!({ "email": email, "language": "uz" }))
@@ -178,11 +177,28 @@ async fn rejection_is_mailed_in_the_managers_language_with_the_text_as_typed() {
 
     restaurant
         .post_as_curator("/reject")
-        .json(&json!({ "reason": "<i>Rasm yoʻq</i>" }))
+        .json(&json!({ "reason": "Rasm yoʻq" }))
         .await;
 
     let mail = app.take_only_mail().await;
     assert_eq!(mail.subject, "Piyola: restoraningiz tasdiqlanmadi");
-    assert!(mail.body.starts_with("«<b>Osh & Non</b>» tasdiqlanmadi."));
-    assert!(mail.body.ends_with("Sabab: <i>Rasm yoʻq</i>"));
+    assert!(mail.body.starts_with("«Chinor» tasdiqlanmadi."));
+    assert!(mail.body.ends_with("Sabab: Rasm yoʻq"));
+}
+
+#[tokio::test]
+async fn decision_mail_has_the_name_and_the_reason_as_typed() {
+    let app = TestApp::new().await;
+    let restaurant = app
+        .create_pending_restaurant(json!({ "name": "<b>Osh & Non</b>" }))
+        .await;
+
+    restaurant
+        .post_as_curator("/reject")
+        .json(&json!({ "reason": "<i>No photo</i>" }))
+        .await;
+
+    let mail = app.take_only_mail().await;
+    assert!(mail.body.starts_with("“<b>Osh & Non</b>”"), "{}", mail.body);
+    assert!(mail.body.ends_with(": <i>No photo</i>"), "{}", mail.body);
 }

@@ -1,9 +1,12 @@
 use image::{ImageFormat, RgbImage};
+use piyola_server::entities::user::Role;
 use piyola_server::photos::delete_unattached_photos;
 use sea_orm::Condition;
 use serde_json::json;
 
-use crate::support::{ProblemAssertions, TestApp, build_profile, encode_image, read_json};
+use crate::support::{
+    ProblemAssertions, TestApp, build_item, build_profile, encode_image, read_json,
+};
 
 async fn is_photo_served(app: &TestApp, id: &str) -> bool {
     let response = app.diner.get(&format!("/photos/{id}/small.jpg")).await;
@@ -86,7 +89,7 @@ async fn photo_repeated_in_a_profile_is_refused() {
 }
 
 #[tokio::test]
-async fn manager_has_at_most_200_photos_besides_the_attached_ones() {
+async fn manager_has_at_most_200_unattached_photos() {
     let app = TestApp::new().await;
     let restaurant = app.create_draft(json!({})).await;
     let attached_id = restaurant.manager.create_photo().await;
@@ -101,4 +104,37 @@ async fn manager_has_at_most_200_photos_besides_the_attached_ones() {
     let response = restaurant.manager.post_photo(file).await;
 
     response.assert_field_error(json!({ "field": "photos", "code": "too_many", "limit": 200 }));
+}
+
+#[tokio::test]
+async fn another_managers_photo_is_refused_in_a_profile() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+    let photo_id = app.create_user(Role::Manager).await.create_photo().await;
+
+    let response = restaurant
+        .put_profile(json!({ "photos": [photo_id] }))
+        .await;
+
+    response.assert_field_error(json!({ "field": "photos[0]", "code": "unknown" }));
+}
+
+#[tokio::test]
+async fn another_managers_photo_is_refused_on_an_item() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_draft(json!({})).await;
+    let section_id = restaurant.create_section("Mains").await;
+    let item_id = restaurant.create_item(&section_id, json!({})).await;
+    let photo_id = app.create_user(Role::Manager).await.create_photo().await;
+    let item = build_item(json!({ "photo": photo_id }));
+
+    let update = restaurant
+        .manager
+        .client
+        .put(&format!("/manager/items/{item_id}"));
+    for request in [update.json(&item), restaurant.post_item(&section_id, item)] {
+        request
+            .await
+            .assert_field_error(json!({ "field": "photo", "code": "unknown" }));
+    }
 }

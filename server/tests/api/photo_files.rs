@@ -34,7 +34,7 @@ fn decode_jpeg(response: &TestResponse) -> RgbImage {
 }
 
 /// Encodes a 32 × 16 JPEG whose left half is red and whose right half is blue.
-fn encode_two_colour_jpeg(add_metadata: impl FnOnce(&mut JpegEncoder<&mut Vec<u8>>)) -> Vec<u8> {
+fn encode_two_color_jpeg(add_metadata: impl FnOnce(&mut JpegEncoder<&mut Vec<u8>>)) -> Vec<u8> {
     let image = RgbImage::from_fn(32, 16, |x, _| Rgb(if x < 16 { RED } else { BLUE }));
     let mut file = Vec::new();
     let mut encoder = JpegEncoder::new_with_quality(&mut file, 100);
@@ -44,11 +44,11 @@ fn encode_two_colour_jpeg(add_metadata: impl FnOnce(&mut JpegEncoder<&mut Vec<u8
 }
 
 fn encode_rotated_jpeg() -> Vec<u8> {
-    encode_two_colour_jpeg(|encoder| encoder.set_exif_metadata(ROTATION_EXIF.to_vec()).unwrap())
+    encode_two_color_jpeg(|encoder| encoder.set_exif_metadata(ROTATION_EXIF.to_vec()).unwrap())
 }
 
 #[track_caller]
-fn assert_colour(pixel: Rgb<u8>, expected: [u8; 3]) {
+fn assert_color(pixel: Rgb<u8>, expected: [u8; 3]) {
     let is_close = (0..3).all(|index| pixel[index].abs_diff(expected[index]) <= 5);
     assert!(is_close, "{pixel:?} is not close to {expected:?}");
 }
@@ -71,26 +71,26 @@ async fn photo_is_stored_in_three_sizes() {
 }
 
 #[tokio::test]
-async fn small_image_of_any_supported_format_keeps_its_size_and_colour() {
+async fn small_image_of_any_supported_format_keeps_its_size_and_color() {
     let app = TestApp::new().await;
 
     for format in [ImageFormat::Jpeg, ImageFormat::Png, ImageFormat::WebP] {
         let file = encode_image(RgbImage::from_pixel(24, 16, Rgb(RED)), format);
         let image = decode_jpeg(&convert_file(&app, file).await);
         assert_eq!(image.dimensions(), (24, 16));
-        assert_colour(image[(8, 8)], RED);
+        assert_color(image[(8, 8)], RED);
     }
 }
 
 #[tokio::test]
-async fn photo_is_turned_upright() {
+async fn exif_orientation_is_applied() {
     let app = TestApp::new().await;
 
     let image = decode_jpeg(&convert_file(&app, encode_rotated_jpeg()).await);
 
     assert_eq!(image.dimensions(), (16, 32));
-    assert_colour(image[(8, 4)], RED);
-    assert_colour(image[(8, 28)], BLUE);
+    assert_color(image[(8, 4)], RED);
+    assert_color(image[(8, 28)], BLUE);
 }
 
 #[tokio::test]
@@ -110,11 +110,11 @@ async fn metadata_is_stripped() {
 async fn display_p3_is_converted_to_srgb() {
     let app = TestApp::new().await;
     let profile = ColorProfile::new_display_p3().encode().unwrap();
-    let file = encode_two_colour_jpeg(|encoder| encoder.set_icc_profile(profile).unwrap());
+    let file = encode_two_color_jpeg(|encoder| encoder.set_icc_profile(profile).unwrap());
 
     let image = decode_jpeg(&convert_file(&app, file).await);
 
-    assert_colour(image[(4, 8)], [218, 0, 6]);
+    assert_color(image[(4, 8)], [218, 0, 6]);
 }
 
 #[tokio::test]
@@ -124,7 +124,7 @@ async fn transparency_is_flattened_on_white() {
     for (alpha, expected) in [(0, [255; 3]), (128, [127; 3])] {
         let black_image = RgbaImage::from_pixel(8, 8, Rgba([0, 0, 0, alpha]));
         let response = convert_file(&app, encode_image(black_image, ImageFormat::Png)).await;
-        assert_colour(decode_jpeg(&response)[(4, 4)], expected);
+        assert_color(decode_jpeg(&response)[(4, 4)], expected);
     }
 }
 
@@ -132,7 +132,7 @@ async fn transparency_is_flattened_on_white() {
 async fn file_is_served_as_an_immutable_jpeg() {
     let app = TestApp::new().await;
 
-    let response = convert_file(&app, encode_two_colour_jpeg(|_| ())).await;
+    let response = convert_file(&app, encode_two_color_jpeg(|_| ())).await;
 
     assert_eq!(response.content_type(), "image/jpeg");
     response.assert_header(CACHE_CONTROL, "public, max-age=31536000, immutable");
@@ -191,22 +191,22 @@ async fn truncated_jpeg_is_refused() {
 #[tokio::test]
 async fn jpeg_with_trailing_data_is_accepted() {
     let app = TestApp::new().await;
-    let mut file = encode_two_colour_jpeg(|_| ());
+    let mut file = encode_two_color_jpeg(|_| ());
     file.extend(b"the video of a motion photo");
 
     let image = decode_jpeg(&convert_file(&app, file).await);
 
-    assert_colour(image[(28, 12)], BLUE);
+    assert_color(image[(28, 12)], BLUE);
 }
 
 #[tokio::test]
-async fn greyscale_jpeg_keeps_its_brightness() {
+async fn grayscale_jpeg_keeps_its_brightness() {
     let app = TestApp::new().await;
     let file = encode_image(GrayImage::from_pixel(24, 16, Luma([90])), ImageFormat::Jpeg);
 
     let image = decode_jpeg(&convert_file(&app, file).await);
 
-    assert_colour(image[(20, 12)], [90; 3]);
+    assert_color(image[(20, 12)], [90; 3]);
 }
 
 #[tokio::test]
@@ -221,7 +221,7 @@ async fn heif_is_refused_by_name() {
 #[tokio::test]
 async fn image_over_50_megapixels_is_refused_from_its_header() {
     let app = TestApp::new().await;
-    let mut file = encode_two_colour_jpeg(|_| ());
+    let mut file = encode_two_color_jpeg(|_| ());
     // The frame header holds the height and the width from its sixth byte; 0x2000 is 8192.
     let frame_offset = file
         .windows(2)

@@ -85,7 +85,7 @@ async fn detail_reads_only_its_own_menu() {
 }
 
 #[tokio::test]
-async fn city_download_seeks_by_id_and_sums_in_an_index() {
+async fn city_download_seeks_by_the_cursor() {
     let app = TestApp::new().await;
     for _ in 0..2 {
         app.create_approved_restaurant(json!({})).await;
@@ -94,6 +94,17 @@ async fn city_download_seeks_by_id_and_sums_in_an_index() {
     let plan = explain_second_page(&app, &app.diner, "/cities/tashkent/restaurants").await;
 
     assert_plan_seeks(&plan, "(city_id=? AND status=? AND id>?)");
+}
+
+#[tokio::test]
+async fn city_download_sums_its_totals_in_an_index() {
+    let app = TestApp::new().await;
+    for _ in 0..2 {
+        app.create_approved_restaurant(json!({})).await;
+    }
+
+    let plan = explain_second_page(&app, &app.diner, "/cities/tashkent/restaurants").await;
+
     assert_plan_seeks(&plan, "COVERING INDEX restaurants_for_download");
 }
 

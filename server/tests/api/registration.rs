@@ -79,7 +79,7 @@ async fn email_with_a_second_header_is_refused() {
 }
 
 #[tokio::test]
-async fn password_outside_the_limits_is_refused_and_keeps_the_code() {
+async fn password_outside_the_limits_is_refused() {
     let app = TestApp::new().await;
     let code = app.request_code(ROUTE, EMAIL).await;
 
@@ -92,6 +92,17 @@ async fn password_outside_the_limits_is_refused_and_keeps_the_code() {
         response.assert_field_error(
             json!({ "field": "password", "code": expected_code, "limit": limit }),
         );
+    }
+}
+
+#[tokio::test]
+async fn refused_password_keeps_the_code_valid() {
+    let app = TestApp::new().await;
+    let code = app.request_code(ROUTE, EMAIL).await;
+
+    for password in ["я".repeat(7), "я".repeat(36)] {
+        let body = json!({ "email": EMAIL, "code": code, "password": password });
+        app.diner.post("/auth/register/confirm").json(&body).await;
     }
 
     app.post_confirmation(ROUTE, EMAIL, &code)

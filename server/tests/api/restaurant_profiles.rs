@@ -1,5 +1,7 @@
 use axum::http::StatusCode;
 use piyola_server::entities::user::Role;
+use piyola_server::entities::{menu_item, menu_section, questionnaire, table_code};
+use sea_orm::{EntityTrait, PaginatorTrait};
 use serde_json::{Value, json};
 
 use crate::support::{ProblemAssertions, TestApp, build_profile, collect_field, read_json};
@@ -57,7 +59,9 @@ async fn absent_optional_field_is_cleared() {
 async fn manager_lists_only_own_restaurants() {
     let app = TestApp::new().await;
     let restaurant = app.create_draft(json!({ "name": "Own" })).await;
-    app.create_draft(json!({ "name": "Other" })).await;
+    app.create_draft(json!({ "name": "Other draft" })).await;
+    app.create_approved_restaurant(json!({ "name": "Other" }))
+        .await;
 
     let list = read_json(restaurant.manager.client.get("/manager/restaurants")).await;
 
@@ -274,4 +278,12 @@ async fn restaurant_is_deleted_with_its_content() {
         .assert_problem(404, "not_found");
     let reviews = read_json(restaurant.curator.client.get("/curator/reviews")).await;
     assert_eq!(reviews["items"], json!([]));
+    let reader = &app.state.database.reader;
+    let row_counts = [
+        menu_section::Entity::find().count(reader).await,
+        menu_item::Entity::find().count(reader).await,
+        questionnaire::Entity::find().count(reader).await,
+        table_code::Entity::find().count(reader).await,
+    ];
+    assert_eq!(row_counts.map(Result::unwrap), [0; 4]);
 }

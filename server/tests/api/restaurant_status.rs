@@ -47,7 +47,7 @@ async fn pin_outside_uzbekistan_cannot_be_submitted() {
 }
 
 #[tokio::test]
-async fn centre_of_every_city_is_a_valid_pin() {
+async fn center_of_every_city_is_a_valid_pin() {
     let app = TestApp::new().await;
     let restaurant = app.create_pending_restaurant(json!({})).await;
     let cities = read_json(app.diner.get("/cities")).await;

@@ -124,16 +124,25 @@ async fn conditional_question_is_required_when_it_is_shown() {
 }
 
 #[tokio::test]
-async fn question_that_is_not_shown_needs_and_keeps_no_answer() {
+async fn question_that_is_not_shown_is_not_required() {
     let app = TestApp::new().await;
 
-    for (condition, stars, answer) in [
-        ("lowRating", 4, json!("Cold")),
-        ("highRating", 3, json!(null)),
-    ] {
+    for (condition, stars) in [("lowRating", 4), ("highRating", 3)] {
         let question = build_required_question("text", condition);
         let restaurant = create_restaurant_with_question(&app, question).await;
-        let review = json!({ "stars": stars, "answers": { "q": answer } });
+        let review = json!({ "stars": stars, "answers": { "q": null } });
+        assert_eq!(store_answers(&restaurant, review).await, json!({}));
+    }
+}
+
+#[tokio::test]
+async fn answer_to_a_question_that_is_not_shown_is_dropped() {
+    let app = TestApp::new().await;
+
+    for (condition, stars) in [("lowRating", 4), ("highRating", 3)] {
+        let question = build_required_question("text", condition);
+        let restaurant = create_restaurant_with_question(&app, question).await;
+        let review = json!({ "stars": stars, "answers": { "q": "Cold" } });
         assert_eq!(store_answers(&restaurant, review).await, json!({}));
     }
 }

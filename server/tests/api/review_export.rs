@@ -11,6 +11,10 @@ async fn read_export(restaurant: &TestRestaurant<'_>, query: &str) -> Vec<Vec<St
     )
 }
 
+fn collect_comments(rows: &[Vec<String>]) -> Vec<&str> {
+    rows[1..].iter().map(|row| row[3].as_str()).collect()
+}
+
 #[tokio::test]
 async fn review_has_its_stars_table_and_comment_as_text() {
     let app = TestApp::new().await;
@@ -93,19 +97,31 @@ async fn only_unchanged_questions_share_a_column_across_versions() {
 }
 
 #[tokio::test]
-async fn hidden_reviews_and_those_before_the_period_are_left_out() {
+async fn review_before_the_period_is_left_out() {
     let app = TestApp::new().await;
     let restaurant = app.create_approved_restaurant(json!({})).await;
     restaurant.create_review(json!({ "comment": "Old" })).await;
     app.clock.advance_by(TimeDelta::days(7));
     restaurant.create_review(json!({ "comment": "New" })).await;
+
+    let rows = read_export(&restaurant, "?periodDays=7").await;
+
+    assert_eq!(collect_comments(&rows), ["New"]);
+}
+
+#[tokio::test]
+async fn hidden_review_is_left_out() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_approved_restaurant(json!({})).await;
+    restaurant
+        .create_review(json!({ "comment": "Visible" }))
+        .await;
     let hidden_id = restaurant
         .create_review(json!({ "comment": "Hidden" }))
         .await;
     restaurant.hide_review(&hidden_id).await;
 
-    let rows = read_export(&restaurant, "?periodDays=7").await;
+    let rows = read_export(&restaurant, "").await;
 
-    let comments: Vec<&String> = rows[1..].iter().map(|row| &row[3]).collect();
-    assert_eq!(comments, ["New"]);
+    assert_eq!(collect_comments(&rows), ["Visible"]);
 }

@@ -10,7 +10,7 @@ fn build_device() -> Value {
 }
 
 #[tokio::test]
-async fn review_is_returned_and_listed_with_only_its_public_fields() {
+async fn new_review_is_returned_with_only_its_public_fields() {
     let app = TestApp::new().await;
     let restaurant = app.create_approved_restaurant(json!({})).await;
     let id = Uuid::new_v4();
@@ -22,8 +22,17 @@ async fn review_is_returned_and_listed_with_only_its_public_fields() {
         json!({ "id": id, "stars": 4, "comment": "Mazali", "createdAt": "2027-01-04T07:00:00Z" });
     response.assert_status(StatusCode::CREATED);
     response.assert_json(&expected);
+}
+
+#[tokio::test]
+async fn review_is_listed_as_it_was_returned() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_approved_restaurant(json!({})).await;
+    let review = read_json(restaurant.post_review(json!({ "comment": " Mazali \n" }))).await;
+
     let list = read_json(restaurant.get_as_diner("/reviews")).await;
-    assert_eq!(list["items"], json!([expected]));
+
+    assert_eq!(list["items"], json!([review]));
 }
 
 #[tokio::test]

@@ -4,6 +4,8 @@ use crate::support::{
     ProblemAssertions, TestApp, collect_field, collect_page_field, read_json, read_pages,
 };
 
+const STATUSES: [&str; 5] = ["approved", "draft", "hidden", "pending", "rejected"];
+
 /// Returns the names of the first result's matched items.
 async fn read_matched_item_names(app: &TestApp, text: &str) -> Vec<Value> {
     let page = read_json(app.get_search(text)).await;
@@ -202,31 +204,54 @@ async fn query_over_the_limit_is_refused() {
 #[tokio::test]
 async fn diners_find_only_approved_restaurants() {
     let app = TestApp::new().await;
-    app.create_draft(json!({})).await;
-    app.create_pending_restaurant(json!({})).await;
-    let restaurant = app.create_approved_restaurant(json!({})).await;
-    restaurant.apply_decision("hide").await;
 
-    assert!(app.search_names("chinor").await.is_empty());
+    for status in STATUSES {
+        let restaurant = app.create_restaurant_with_status(status).await;
+        let page = read_json(app.get_search("chinor")).await;
+        let expected_count = usize::from(status == "approved");
+        assert_eq!(
+            collect_field(&page["items"], "id").len(),
+            expected_count,
+            "{status}"
+        );
+        restaurant.delete_restaurant().await;
+    }
 }
 
 #[tokio::test]
-async fn curator_finds_every_status_in_any_script() {
+async fn curator_finds_every_status() {
     let app = TestApp::new().await;
-    app.create_approved_restaurant(json!({ "name": "Anor" }))
+    for status in STATUSES {
+        app.create_restaurant_with_status(status).await;
+    }
+    let other = app
+        .create_approved_restaurant(json!({ "name": "Anor" }))
         .await;
-    app.create_approved_restaurant(json!({ "name": "Chinor 1" }))
-        .await;
+
+    let page = read_json(other.curator.client.get("/curator/restaurants?q=chinor")).await;
+
+    let mut statuses = collect_field(&page["items"], "status");
+    statuses.sort_by_key(Value::to_string);
+    assert_eq!(statuses, STATUSES);
+    assert_eq!(page["totalCount"], STATUSES.len());
+}
+
+#[tokio::test]
+async fn curator_finds_names_in_another_script() {
+    let app = TestApp::new().await;
+    for name in ["Anor", "Chinor 1"] {
+        app.create_approved_restaurant(json!({ "name": name }))
+            .await;
+    }
     let draft = app.create_draft(json!({ "name": "Chinor 2" })).await;
 
     let request = draft.curator.client.get("/curator/restaurants");
     let page = read_json(request.add_query_param("q", "ЧИНАР")).await;
 
     assert_eq!(
-        collect_field(&page["items"], "status"),
-        ["approved", "draft"]
+        collect_field(&page["items"], "name"),
+        ["Chinor 1", "Chinor 2"]
     );
-    assert_eq!(page["totalCount"], 2);
 }
 
 #[tokio::test]

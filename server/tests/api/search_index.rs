@@ -85,7 +85,7 @@ async fn changed_district_is_found() {
 }
 
 #[tokio::test]
-async fn order_follows_the_rating() {
+async fn new_review_raises_the_rank() {
     let app = TestApp::new().await;
     app.create_restaurant_with_items(json!({ "name": "Anor" }), &["Manti"])
         .await;
@@ -93,10 +93,25 @@ async fn order_follows_the_rating() {
         .create_restaurant_with_items(json!({ "name": "Behi" }), &["Manti"])
         .await;
 
-    let review_id = restaurant.create_review(json!({ "stars": 5 })).await;
+    restaurant.create_review(json!({ "stars": 5 })).await;
+
     assert_eq!(app.search_names("manti").await, ["Behi", "Anor"]);
+}
+
+#[tokio::test]
+async fn hiding_a_review_restores_the_rank() {
+    let app = TestApp::new().await;
+    app.create_restaurant_with_items(json!({ "name": "Anor" }), &["Manti"])
+        .await;
+    let restaurant = app
+        .create_restaurant_with_items(json!({ "name": "Behi" }), &["Manti"])
+        .await;
+    let review_id = restaurant.create_review(json!({ "stars": 5 })).await;
+    // Fills the response cache.
+    app.search_names("manti").await;
 
     restaurant.hide_review(&review_id).await;
+
     assert_eq!(app.search_names("manti").await, ["Anor", "Behi"]);
     assert_index_matches_documents(&app).await;
 }

@@ -197,6 +197,15 @@ async fn policy_allows_only_the_inline_stylesheet_and_own_images() {
     let expected_start =
         format!("default-src 'none'; style-src 'sha256-{hash}'; img-src 'self' data:;");
     assert!(policy.to_str().unwrap().starts_with(&expected_start));
+}
+
+#[tokio::test]
+async fn page_sends_no_referrer() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_approved_restaurant(json!({})).await;
+
+    let response = get_page(&app, &restaurant.id, "").await;
+
     response.assert_header("referrer-policy", "no-referrer");
 }
 

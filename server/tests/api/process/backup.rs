@@ -1,6 +1,5 @@
 use std::collections::HashSet;
 use std::fs;
-use std::io::Cursor;
 use std::sync::atomic::{AtomicBool, Ordering};
 use std::thread;
 
@@ -8,16 +7,13 @@ use image::{ImageFormat, RgbImage};
 use serde_json::json;
 use uuid::Uuid;
 
-use super::commands::assert_failure;
-use super::harness::{Client, Deployment, MANAGER_EMAIL, build_review};
+use super::harness::{Client, Deployment, MANAGER_EMAIL, assert_failure, build_review};
+use crate::support::encode_image;
 
 fn upload_photo(manager: &Client) -> String {
-    let mut png = Cursor::new(Vec::new());
-    RgbImage::new(8, 8)
-        .write_to(&mut png, ImageFormat::Png)
-        .unwrap();
-    let reply = manager.send_request("POST", "/manager/photos", png.get_ref());
-    reply.unwrap().expect_text_field("id")
+    let file = encode_image(RgbImage::new(8, 8), ImageFormat::Png);
+    let response = manager.send_request("POST", "/manager/photos", &file);
+    response.unwrap().expect_text_field("id")
 }
 
 fn create_and_delete_restaurant(manager: &Client) {
@@ -25,8 +21,8 @@ fn create_and_delete_restaurant(manager: &Client) {
     let id = manager
         .post("/manager/restaurants", &profile)
         .expect_text_field("id");
-    let reply = manager.send_request("DELETE", &format!("/manager/restaurants/{id}"), &[]);
-    assert_eq!(reply.unwrap().status, 204);
+    let response = manager.send_request("DELETE", &format!("/manager/restaurants/{id}"), &[]);
+    assert_eq!(response.unwrap().status, 204);
 }
 
 /// Takes a backup while one thread repeats each of `writers`.
@@ -115,8 +111,23 @@ fn restored_server_answers_410_to_a_cursor_from_after_the_backup() {
             .status,
         410
     );
-    let fresh_sync = restored_diner.get("/restaurants/changes").expect_json();
-    assert_eq!(fresh_sync["items"][0]["ratingAvg"], 1.0);
+}
+
+#[test]
+fn restored_server_syncs_without_the_writes_from_after_the_backup() {
+    let (deployment, backup) = (Deployment::with_accounts(), Deployment::new());
+    let server = deployment.start_server();
+    let diner = server.create_client();
+    let restaurant = diner.publish_restaurant();
+    deployment.create_backup(&backup);
+    diner.post("/reviews", &build_review(&restaurant.id, 5));
+
+    let restored_server = backup.start_server();
+    let restored_diner = restored_server.create_client();
+    restored_diner.post("/reviews", &build_review(&restaurant.id, 1));
+
+    let full_sync = restored_diner.get("/restaurants/changes").expect_json();
+    assert_eq!(full_sync["items"][0]["ratingAvg"], 1.0);
 }
 
 #[test]

@@ -1,17 +1,9 @@
 use std::os::unix::fs::PermissionsExt;
-use std::process::Output;
 
 use serde_json::{Value, json};
 
-use super::harness::{CURATOR_EMAIL, Deployment};
+use super::harness::{CURATOR_EMAIL, Deployment, assert_failure};
 use crate::support::PASSWORD;
-
-#[track_caller]
-pub fn assert_failure(output: &Output, expected_message: &str) {
-    let message = String::from_utf8_lossy(&output.stderr);
-    assert_eq!(output.status.code(), Some(1), "{message}");
-    assert!(message.contains(expected_message), "{message}");
-}
 
 #[test]
 fn create_user_reads_the_password_without_its_line_ending() {

@@ -8,7 +8,25 @@ use super::harness::{Deployment, MANAGER_EMAIL};
 use crate::support::{PASSWORD, find_code};
 
 #[test]
-fn trace_log_names_routes_and_holds_no_private_value() {
+fn log_names_the_method_route_and_status_of_a_request() {
+    let deployment = Deployment::new();
+    let server = deployment.start_server();
+
+    server.create_client().post(
+        "/auth/register",
+        &json!({ "email": MANAGER_EMAIL, "language": "en" }),
+    );
+    server.send_signal(Signal::TERM);
+
+    let (_, log) = server.wait_for_exit();
+    assert!(
+        log.contains(r#"method=POST route="/auth/register" status=202"#),
+        "{log}"
+    );
+}
+
+#[test]
+fn trace_log_holds_no_private_value() {
     let deployment = Deployment::new();
     let server = deployment.start_server();
     let mut client = server.create_client();
@@ -43,8 +61,8 @@ fn trace_log_names_routes_and_holds_no_private_value() {
         .map(|line| line.split_once(' ').map_or(line, |(_, message)| message))
         .collect();
     assert!(
-        messages.contains(r#"method=POST route="/auth/register" status=202"#),
-        "{log}"
+        messages.contains("/auth/register"),
+        "the requests are missing from {log}"
     );
     for private_value in [
         "127.0.0.1",

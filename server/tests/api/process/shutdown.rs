@@ -28,8 +28,8 @@ fn kill_during_writes(
                 diner.send_request("POST", "/reviews", review.as_bytes())
             };
             scope.spawn(move || {
-                while let Ok(reply) = post_review() {
-                    sender.send(reply.expect_text_field("id")).unwrap();
+                while let Ok(response) = post_review() {
+                    sender.send(response.expect_text_field("id")).unwrap();
                 }
             });
         }
@@ -39,6 +39,33 @@ fn kill_during_writes(
         review_ids.extend(acknowledged_ids);
         review_ids
     })
+}
+
+/// Starts a server, and sends it SIGTERM while a registration is in flight.
+/// Asserts a successful exit and returns the raw response.
+fn terminate_during_registration(deployment: &Deployment) -> String {
+    let server = deployment.start_server();
+    let body = json!({ "email": "aziza@piyola.test", "language": "en" }).to_string();
+    let mut stream = TcpStream::connect(&server.address).unwrap();
+    let mut reader = BufReader::new(stream.try_clone().unwrap());
+    let mut response = String::new();
+    write!(
+        stream,
+        "POST /auth/register HTTP/1.1\r\nHost: piyola.test\r\nContent-Type: application/json\r\n\
+         Content-Length: {}\r\nExpect: 100-continue\r\n\r\n",
+        body.len()
+    )
+    .unwrap();
+    // The interim response shows that the handler is waiting for the body.
+    reader.read_line(&mut response).unwrap();
+
+    server.send_signal(Signal::TERM);
+    server.wait_for_log("shutting down");
+    stream.write_all(body.as_bytes()).unwrap();
+
+    reader.read_to_string(&mut response).unwrap();
+    assert!(server.wait_for_exit().0.success());
+    response
 }
 
 #[test]
@@ -66,36 +93,20 @@ fn acknowledged_reviews_survive_20_kills() {
 }
 
 #[test]
-fn sigterm_finishes_a_request_in_flight_and_sends_its_mail() {
-    let deployment = Deployment::new();
-    let server = deployment.start_server();
-    let body = json!({ "email": "aziza@piyola.test", "language": "en" }).to_string();
-    let mut stream = TcpStream::connect(&server.address).unwrap();
-    let mut reader = BufReader::new(stream.try_clone().unwrap());
-    let mut response = String::new();
-    write!(
-        stream,
-        "POST /auth/register HTTP/1.1\r\nHost: piyola.test\r\nContent-Type: application/json\r\n\
-         Content-Length: {}\r\nExpect: 100-continue\r\n\r\n",
-        body.len()
-    )
-    .unwrap();
-    // The interim response shows that the handler is waiting for the body.
-    reader.read_line(&mut response).unwrap();
+fn sigterm_finishes_a_request_in_flight() {
+    let response = terminate_during_registration(&Deployment::new());
 
-    server.send_signal(Signal::TERM);
-    server.wait_for_log("shutting down");
-    stream.write_all(body.as_bytes()).unwrap();
-
-    reader.read_to_string(&mut response).unwrap();
     assert!(response.contains("HTTP/1.1 202 Accepted"), "{response}");
-    assert!(server.wait_for_exit().0.success());
-    assert!(
-        deployment
-            .smtp_sink
-            .wait_for_message()
-            .contains("To: aziza@piyola.test")
-    );
+}
+
+#[test]
+fn sigterm_sends_the_mail_of_a_request_in_flight() {
+    let deployment = Deployment::new();
+
+    terminate_during_registration(&deployment);
+
+    let message = deployment.smtp_sink.wait_for_message();
+    assert!(message.contains("To: aziza@piyola.test"), "{message}");
 }
 
 #[test]

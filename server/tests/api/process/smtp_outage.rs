@@ -11,11 +11,11 @@ fn code_requested_during_an_outage_arrives_after_it_and_works() {
     let client = server.create_client();
     let email = "aziza@piyola.test";
 
-    let reply = client.post(
+    let response = client.post(
         "/auth/register",
         &json!({ "email": email, "language": "en" }),
     );
-    assert_eq!(reply.status, 202);
+    assert_eq!(response.status, 202);
     server.wait_for_log("cannot send mail, retrying");
     deployment.smtp_sink.set_available(true);
 

@@ -95,14 +95,25 @@ fn catalog_reports_the_deleted_restaurant() {
 }
 
 #[test]
-fn manager_signs_in_and_reads_the_review() {
+fn diner_reads_the_review() {
+    let deployment = copy_fixture();
+    let server = deployment.start_server();
+    let diner = server.create_client();
+    let id = get_id(&get_restaurant(&diner));
+
+    let reviews = diner
+        .get(&format!("/restaurants/{id}/reviews"))
+        .expect_json();
+
+    assert_eq!(reviews["items"][0]["comment"], "Mazali");
+}
+
+#[test]
+fn manager_reads_the_table_and_the_answers_of_the_review() {
     let deployment = copy_fixture();
     let server = deployment.start_server();
     let manager = server.create_client().sign_in(MANAGER_EMAIL);
     let id = get_id(&get_restaurant(&manager));
-    let public_reviews = manager
-        .get(&format!("/restaurants/{id}/reviews"))
-        .expect_json();
     // The inbox covers recent days only.
     deployment
         .run_sql("UPDATE reviews SET created_at = date('now', '-1 day') || substr(created_at, 11)");
@@ -111,7 +122,6 @@ fn manager_signs_in_and_reads_the_review() {
         .get(&format!("/manager/restaurants/{id}/reviews"))
         .expect_json();
 
-    assert_eq!(public_reviews["items"][0]["comment"], "Mazali");
     assert_eq!(inbox["items"][0]["tableLabel"], "T5");
     let expected_answers =
         json!({ "food": 5, "again": true, "drink": "tea", "note": "More shade" });

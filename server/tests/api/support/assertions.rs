@@ -11,7 +11,13 @@ pub trait ProblemAssertions {
 impl ProblemAssertions for TestResponse {
     #[track_caller]
     fn assert_problem(&self, expected_status: u16, expected_code: &str) {
-        assert_eq!(self.status_code(), expected_status, "{}", self.text());
+        let (method, url) = (self.request_method(), self.request_url());
+        assert_eq!(
+            self.status_code(),
+            expected_status,
+            "{method} {url}: {}",
+            self.text()
+        );
         assert_eq!(self.content_type(), "application/problem+json");
         assert_eq!(self.json::<Value>()["code"], expected_code);
     }

@@ -4,7 +4,7 @@ use ureq::http::Request;
 use uuid::Uuid;
 
 use super::{CURATOR_EMAIL, MANAGER_EMAIL, WAIT_TIMEOUT};
-use crate::support::PASSWORD;
+use crate::support::{PASSWORD, build_profile};
 
 /// A blocking HTTP client for one server process.
 #[derive(Clone)]
@@ -14,12 +14,12 @@ pub struct Client {
     agent: Agent,
 }
 
-pub struct Reply {
+pub struct Response {
     pub status: u16,
     pub body: Vec<u8>,
 }
 
-impl Reply {
+impl Response {
     /// Asserts a 2xx status and returns the body.
     #[track_caller]
     pub fn expect_json(&self) -> Value {
@@ -69,7 +69,7 @@ impl Client {
         method: &str,
         path: &str,
         body: &[u8],
-    ) -> Result<Reply, ureq::Error> {
+    ) -> Result<Response, ureq::Error> {
         let mut request = Request::builder()
             .method(method)
             .uri(format!("http://{}{path}", self.address))
@@ -78,38 +78,35 @@ impl Client {
             request = request.header("authorization", format!("Bearer {token}"));
         }
         let mut response = self.agent.run(request.body(body)?)?;
-        Ok(Reply {
+        Ok(Response {
             status: response.status().as_u16(),
             body: response.body_mut().read_to_vec()?,
         })
     }
 
-    pub fn get(&self, path: &str) -> Reply {
+    pub fn get(&self, path: &str) -> Response {
         self.send_request("GET", path, &[]).unwrap()
     }
 
-    pub fn post(&self, path: &str, body: &Value) -> Reply {
+    pub fn post(&self, path: &str, body: &Value) -> Response {
         self.send_request("POST", path, body.to_string().as_bytes())
             .unwrap()
     }
 
     pub fn sign_in(&self, email: &str) -> Self {
-        let reply = self.post(
+        let response = self.post(
             "/auth/login",
             &json!({ "email": email, "password": PASSWORD }),
         );
         Self {
-            token: Some(reply.expect_text_field("token")),
+            token: Some(response.expect_text_field("token")),
             ..self.clone()
         }
     }
 
     pub fn publish_restaurant(&self) -> PublishedRestaurant {
         let (manager, curator) = (self.sign_in(MANAGER_EMAIL), self.sign_in(CURATOR_EMAIL));
-        let profile = json!({
-            "name": "Chinor", "categoryId": "uzbek", "cityId": "tashkent", "district": "Mirobod",
-            "address": "Nukus koʻchasi 12", "lat": 41.3, "lng": 69.28,
-        });
+        let profile = build_profile(json!({}));
         let id = manager
             .post("/manager/restaurants", &profile)
             .expect_text_field("id");

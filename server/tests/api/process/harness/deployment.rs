@@ -159,3 +159,10 @@ impl Drop for ServerProcess {
         self.child.wait().unwrap();
     }
 }
+
+#[track_caller]
+pub fn assert_failure(output: &Output, expected_message: &str) {
+    let message = String::from_utf8_lossy(&output.stderr);
+    assert_eq!(output.status.code(), Some(1), "{message}");
+    assert!(message.contains(expected_message), "{message}");
+}

@@ -3,7 +3,7 @@ mod deployment;
 mod smtp_sink;
 
 pub use client::{Client, build_review};
-pub use deployment::{CURATOR_EMAIL, Deployment, MANAGER_EMAIL};
+pub use deployment::{CURATOR_EMAIL, Deployment, MANAGER_EMAIL, assert_failure};
 
 use std::time::Duration;
 
