@@ -26,10 +26,16 @@ export function listRequiredFields(step) {
   return FIELDS_BY_STEP[step].filter((field) => REQUIRED_FIELDS.includes(field));
 }
 
-/** Returns the first step that edits one of `fieldPaths`, such as `name` or `hours.mon`. */
-export function findFirstStep(fieldPaths) {
+/** Returns the steps that edit one of `fieldPaths`, such as `name` or `hours.mon`. */
+export function listStepsOfFields(fieldPaths) {
   const fields = fieldPaths.map((path) => path.split(/[.[]/)[0]);
-  return EDITOR_STEPS.find((step) => FIELDS_BY_STEP[step].some((field) => fields.includes(field)));
+  return EDITOR_STEPS.filter((step) =>
+    FIELDS_BY_STEP[step].some((field) => fields.includes(field)),
+  );
+}
+
+export function findFirstStep(fieldPaths) {
+  return listStepsOfFields(fieldPaths)[0];
 }
 
 export function listCompletedSteps(profile) {
