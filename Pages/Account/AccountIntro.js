@@ -1,27 +1,45 @@
 import { StyleSheet, View } from 'react-native';
-import { IconTile } from '../../Components/IconTile';
+import { Icon } from '../../Components/Icon';
 import { Row } from '../../Components/Row';
+import { StarPattern } from '../../Components/StarPattern';
 import { Text } from '../../Components/Text';
 import { useStyles } from '../../context/ThemeContext';
 
-/** The icon, title and explanation above an account form. */
+/** The crimson card above an account form, with an icon, a title and an explanation. */
 export function AccountIntro({ icon, title, message }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.intro}>
+      <StarPattern />
       <Row gap="md">
-        <IconTile icon={icon} />
-        <Text role="heading" variant="title" style={styles.title}>
+        <View style={styles.tile}>
+          <Icon name={icon} color="onPrimary" />
+        </View>
+        <Text role="heading" variant="heading" color="onPrimary" style={styles.title}>
           {title}
         </Text>
       </Row>
-      <Text color="textSecondary">{message}</Text>
+      <Text variant="bodySmall" color="onPrimary">
+        {message}
+      </Text>
     </View>
   );
 }
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
-    intro: { gap: spacing.sm, marginVertical: spacing.xs },
+    intro: {
+      gap: spacing.md,
+      marginBottom: spacing.xs,
+      padding: spacing.lg,
+      borderRadius: radii.lg,
+      backgroundColor: colors.primary,
+      overflow: 'hidden',
+    },
+    tile: {
+      padding: spacing.sm + 2,
+      borderRadius: radii.md,
+      backgroundColor: colors.onPrimaryOverlay,
+    },
     title: { flex: 1 },
   });
