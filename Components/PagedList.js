@@ -16,7 +16,14 @@ import { RecyclingList } from './RecyclingList';
  * The cards of a `usePagedQuery` result, with its loading, error and empty states. Pulling down
  * refetches every query under `refreshKey`.
  */
-export function PagedList({ list: { items, query }, refreshKey, renderCard, header, emptyState }) {
+export function PagedList({
+  list: { items, query },
+  refreshKey,
+  renderCard,
+  header,
+  emptyState,
+  hasThumbnails = false,
+}) {
   const { queryClient } = useRuntime();
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
@@ -35,7 +42,7 @@ export function PagedList({ list: { items, query }, refreshKey, renderCard, head
   function renderPlaceholder() {
     if (items) return emptyState;
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    return <CardListSkeleton style={styles.skeleton} />;
+    return <CardListSkeleton hasThumbnail={hasThumbnails} style={styles.skeleton} />;
   }
 
   return (

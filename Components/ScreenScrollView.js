@@ -8,7 +8,8 @@ export function ScreenScrollView({ contentContainerStyle, bottomOffset = 0, ...p
   const insets = useSafeAreaInsets();
   const layout = {
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxl + insets.bottom,
   };
   return (

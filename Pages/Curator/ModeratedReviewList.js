@@ -17,8 +17,6 @@ import { moderateReview } from '../../services/api/curator';
 import { DecisionButton } from './DecisionButton';
 import { useDecisionMutation } from './curatorQueries';
 
-const ACTIONS_BY_STATUS = { visible: ['hide'], reported: ['keep', 'hide'], hidden: ['restore'] };
-
 /** Reviews with the decisions that their status allows. The report queue names each restaurant. */
 export function ModeratedReviewList({ list, isReportQueue = false, emptyState }) {
   const { t } = useTranslation();
@@ -30,26 +28,41 @@ export function ModeratedReviewList({ list, isReportQueue = false, emptyState })
     describeResult: ({ action }) => t(`curator.reviewDone.${action}`),
   });
 
-  const renderCard = (review) => (
-    <ReviewCard
-      review={review}
-      trailing={!isReportQueue && <ReviewStatusBadge status={review.status} />}
-    >
-      {isReportQueue && <RestaurantLink review={review} />}
-      <Row justify="flex-end">
-        {ACTIONS_BY_STATUS[review.status].map((action) => (
-          <DecisionButton
-            key={action}
-            action={action}
-            isCompact
-            isLoading={isPending && variables.reviewId === review.id && variables.action === action}
-            onPress={() => mutateAsync({ reviewId: review.id, action }).catch(showError)}
-            style={review.status === 'reported' && styles.fill}
-          />
-        ))}
-      </Row>
-    </ReviewCard>
+  const renderButton = (review, action, buttonProps) => (
+    <DecisionButton
+      action={action}
+      isCompact
+      isLoading={isPending && variables.reviewId === review.id && variables.action === action}
+      onPress={() => mutateAsync({ reviewId: review.id, action }).catch(showError)}
+      {...buttonProps}
+    />
   );
+
+  function renderCard(review) {
+    if (review.status === 'visible') {
+      const hideButton = renderButton(review, 'hide', {
+        variant: 'text',
+        style: styles.inlineButton,
+      });
+      return <ReviewCard review={review} trailing={hideButton} />;
+    }
+    return (
+      <ReviewCard
+        review={review}
+        trailing={!isReportQueue && <ReviewStatusBadge status={review.status} />}
+      >
+        {isReportQueue && <RestaurantLink review={review} />}
+        {review.status === 'hidden' ? (
+          renderButton(review, 'restore')
+        ) : (
+          <Row>
+            {renderButton(review, 'keep', { style: styles.fill })}
+            {renderButton(review, 'hide', { style: styles.fill })}
+          </Row>
+        )}
+      </ReviewCard>
+    );
+  }
 
   return (
     <>
@@ -85,8 +98,9 @@ function RestaurantLink({ review: { restaurantId, restaurantName } }) {
   );
 }
 
-const createStyles = ({ colors, sizes }) =>
+const createStyles = ({ colors, sizes, spacing }) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    inlineButton: { marginVertical: -spacing.md },
     link: { minHeight: sizes.touchTarget, borderTopWidth: 1, borderTopColor: colors.border },
   });

@@ -52,6 +52,7 @@ export function PendingList({ list }) {
       <OfflineBanner fetchedAt={list.query.dataUpdatedAt} />
       <PagedList
         list={list}
+        hasThumbnails
         refreshKey={CURATOR_KEY}
         renderCard={renderCard}
         emptyState={

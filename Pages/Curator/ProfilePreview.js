@@ -13,7 +13,7 @@ import { PinMap } from '../../Components/map/PinMap';
 import { useStyles } from '../../context/ThemeContext';
 import { useCategory, useCity } from '../../hooks/useCatalog';
 import { useTranslation } from '../../hooks/useTranslation';
-import { formatPhone, joinDetails } from '../../utils/format';
+import { formatDecimal, formatPhone, joinDetails } from '../../utils/format';
 import { PhotoStrip } from './PhotoStrip';
 
 export function ProfilePreview({ restaurant }) {
@@ -64,7 +64,7 @@ export function ProfilePreview({ restaurant }) {
           icon="room-service-outline"
           tone="warning"
           label={t('curator.preview.serviceCharge')}
-          value={serviceChargePercent !== null && `${serviceChargePercent}%`}
+          value={serviceChargePercent !== null && `${formatDecimal(t, serviceChargePercent)}%`}
         />
       </Card>
       <Card>

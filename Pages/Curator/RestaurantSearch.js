@@ -54,6 +54,7 @@ export function RestaurantSearch() {
         // A new search starts at the top.
         key={`${status}:${searchText}`}
         list={list}
+        hasThumbnails
         refreshKey={CURATOR_KEY}
         renderCard={renderCard}
         emptyState={
