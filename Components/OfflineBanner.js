@@ -5,8 +5,11 @@ import { useTranslation } from '../hooks/useTranslation';
 import { formatDateTime } from '../utils/format';
 import { Notice } from './Notice';
 
-/** While the server is unreachable, says when the data on screen was fetched. */
-export function OfflineBanner({ fetchedAt, style }) {
+/**
+ * While the server is unreachable, says when the data on screen was fetched. With
+ * `isBelowBrandHeader`, it continues under that header's rounded corners.
+ */
+export function OfflineBanner({ fetchedAt, isBelowBrandHeader = false, style }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isVisible = useConnectionStore((connection) => connection.isOffline) && Boolean(fetchedAt);
@@ -18,12 +21,13 @@ export function OfflineBanner({ fetchedAt, style }) {
       tone="warning"
       icon="cloud-off-outline"
       message={t('common.offlineBanner', { time })}
-      style={[styles.banner, style]}
+      style={[styles.banner, isBelowBrandHeader && styles.belowBrandHeader, style]}
     />
   );
 }
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: 0 },
+    belowBrandHeader: { zIndex: -1, marginTop: -radii.xl, paddingTop: radii.xl + spacing.sm },
   });

@@ -26,7 +26,7 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen>
       <BrandHeader title={t('dashboard.title')} hasBackButton actions={<AccountButton />} />
-      <OfflineBanner fetchedAt={dataUpdatedAt} />
+      <OfflineBanner fetchedAt={dataUpdatedAt} isBelowBrandHeader />
       <RestaurantList dashboard={dashboard} />
       {restaurants && (
         <BottomBar

@@ -51,7 +51,6 @@ export function ManagedRestaurantCard({ restaurant, isSubmitting, onSubmit, onDe
       <ActionTiles restaurant={restaurant} />
       {isSubmittable(status) && hasRequiredFields(restaurant) && (
         <Button
-          variant="tonal"
           isCompact
           icon="send-outline"
           label={t(status === 'rejected' ? 'dashboard.submitAgain' : 'dashboard.submit')}

@@ -38,14 +38,9 @@ export const HomeHeader = memo(function HomeHeader({ criteria, onChange }) {
           onChangeText={(newText) => onChange({ text: newText })}
         />
       </BrandHeader>
-      <OfflineBanner fetchedAt={lastSyncAt} style={styles.banner} />
+      <OfflineBanner fetchedAt={lastSyncAt} isBelowBrandHeader />
     </>
   );
 });
 
-const createStyles = ({ radii, spacing }) =>
-  StyleSheet.create({
-    titleRow: { marginBottom: spacing.md },
-    // Continues under the header's rounded corners.
-    banner: { zIndex: -1, marginTop: -radii.xl, paddingTop: radii.xl + spacing.sm },
-  });
+const createStyles = ({ spacing }) => StyleSheet.create({ titleRow: { marginBottom: spacing.md } });
