@@ -71,7 +71,14 @@ export function AboutTab({ navigation }) {
               <OpenStatusLine hours={hours} />
             </View>
             <HoursTable hours={hours} />
-            {description ? <Text color="textSecondary">{description}</Text> : null}
+            {description ? (
+              <>
+                <Text role="heading" variant="heading" style={styles.descriptionHeading}>
+                  {t('restaurant.descriptionTitle')}
+                </Text>
+                <Text color="textSecondary">{description}</Text>
+              </>
+            ) : null}
           </View>
         </View>
       </ScrollView>
@@ -111,6 +118,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     },
     detailRow: { alignItems: 'flex-start' },
     detail: { flex: 1 },
+    descriptionHeading: { marginTop: spacing.sm },
     hoursHeader: {
       flexDirection: 'row',
       flexWrap: 'wrap',

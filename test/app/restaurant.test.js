@@ -122,6 +122,14 @@ describe('About', () => {
     expect(screen.queryByText('Monday')).toBeNull();
   });
 
+  test('the description has its own heading', async () => {
+    const { openRestaurant } = await createRestaurantApp({ description: 'Plov on firewood' });
+
+    await openRestaurant();
+
+    expect(await screen.findByRole('heading', { name: 'About this place' })).toBeOnTheScreen();
+  });
+
   test('Call dials the stored number', async () => {
     const { adapters, openRestaurant } = await createRestaurantApp({ phone: '+998710000101' });
     await openRestaurant();
@@ -253,14 +261,14 @@ describe('Menu', () => {
   });
 
   test("a dish's photo opens in the viewer", async () => {
-    await openMenu([{ name: 'Manti', photo: randomUUID() }]);
+    await openMenu([{ name: 'Manti', photo: randomUUID() }], { photos: [] });
     await pressButton(/Manti/);
 
     await pressButton('Enlarge the photo');
 
     // The fake sheet has no portal, so it hides its sibling, the viewer, from queries.
-    const options = { name: 'Photo 1 of 1', includeHiddenElements: true };
-    expect(await screen.findByRole('img', options)).toBeOnTheScreen();
+    const photo = await screen.findByLabelText('Photo 1 of 1', { includeHiddenElements: true });
+    expect(photo).toBeOnTheScreen();
   });
 
   test('a large photo that fails to load leaves its preview uncovered', async () => {
@@ -351,6 +359,14 @@ describe('Reviews', () => {
     expect(await screen.findByText('Slow')).toBeOnTheScreen();
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: '2 stars' })).toBeOnTheScreen();
+  });
+
+  test('an average of 4.5 is drawn with a half star', async () => {
+    const { openRestaurant } = await createRestaurantApp({ ratingAvg: 4.5, ratingCount: 2 });
+
+    await openRestaurant('Reviews');
+
+    await waitFor(() => expect(screen.UNSAFE_getByProps({ name: 'star-half' })).toBeTruthy());
   });
 
   test('a skeleton shows while the reviews load', async () => {
