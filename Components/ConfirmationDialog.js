@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
 import { useConfirmationStore } from '../hooks/useStores';
 import { useTranslation } from '../hooks/useTranslation';
 import { Button } from './Button';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 /** Shows the question that `useConfirmation` asked. */
 export function ConfirmationDialog() {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const { request, submitAnswer } = useConfirmationStore();
 
   useEffect(() => {
@@ -19,7 +21,11 @@ export function ConfirmationDialog() {
   if (!request) return null;
   return (
     <Dialog title={request.title} isOpen onClose={() => submitAnswer(false)}>
-      {request.message ? <Text color="textSecondary">{request.message}</Text> : null}
+      {request.message ? (
+        <Text color="textSecondary" style={{ marginBottom: spacing.sm }}>
+          {request.message}
+        </Text>
+      ) : null}
       <Button label={request.confirmLabel} onPress={() => submitAnswer(true)} />
       <Button
         variant="neutral"

@@ -64,7 +64,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       gap: spacing.sm,
       padding: spacing.xxl,
     },
-    compactContent: { paddingTop: spacing.sm },
+    compactContent: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
     disc: {
       alignItems: 'center',
       justifyContent: 'center',
@@ -72,5 +72,5 @@ const createStyles = ({ colors, radii, spacing }) =>
       borderRadius: radii.pill,
       backgroundColor: colors.primaryContainer,
     },
-    action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
+    action: { minWidth: 160, marginTop: spacing.md, paddingHorizontal: spacing.xl },
   });

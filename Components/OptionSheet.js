@@ -3,7 +3,7 @@ import { Sheet } from './Sheet';
 
 /**
  * A sheet for choosing one value. `children` follow the options.
- * @param {{options: {value: unknown, label: string, detail?: string}[]}} props
+ * @param {{options: {value: unknown, label: string, detail?: string, icon?: string, iconColor?: string}[]}} props
  */
 export function OptionSheet({ options, value, onChange, onClose, children, ...sheetProps }) {
   return (
@@ -13,6 +13,8 @@ export function OptionSheet({ options, value, onChange, onClose, children, ...sh
           key={String(option.value)}
           label={option.label}
           detail={option.detail}
+          icon={option.icon}
+          iconColor={option.iconColor}
           isSelected={option.value === value}
           onPress={() => {
             onClose();

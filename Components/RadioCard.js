@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** One option of a single choice. `detail` is secondary text before the radio mark. */
-export function RadioCard({ label, detail, isSelected, onPress, style }) {
+export function RadioCard({ label, detail, icon, iconColor, isSelected, onPress, style }) {
   const { haptics } = useAdapters();
   const styles = useStyles(createStyles);
 
@@ -23,6 +23,7 @@ export function RadioCard({ label, detail, isSelected, onPress, style }) {
       onPress={handlePress}
       style={[styles.card, isSelected && styles.selected, style]}
     >
+      {icon && <Icon name={icon} color={iconColor} />}
       <Text variant="rowTitle" style={styles.label}>
         {label}
       </Text>

@@ -45,6 +45,7 @@ export function EmptyList({ criteria, cityId, isSearching, onChange }) {
   return (
     <EmptyState
       title={t('home.noMatch.title')}
+      message={t('home.noMatch.message')}
       actionLabel={t('home.noMatch.action')}
       onAction={clearCriteria}
     >

@@ -73,7 +73,12 @@ export const FilterChips = memo(function FilterChips({
       </ChipRow>
       <OptionSheet
         title={t('home.filters.minRating')}
-        options={MIN_RATINGS.map((value) => ({ value, label: getRatingLabel(value) }))}
+        options={MIN_RATINGS.map((value) => ({
+          value,
+          label: getRatingLabel(value),
+          icon: value ? 'star' : 'star-outline',
+          iconColor: 'star',
+        }))}
         value={minRating}
         onChange={(value) => onChange({ minRating: value })}
         isOpen={isRatingSheetOpen}

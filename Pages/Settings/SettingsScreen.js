@@ -14,7 +14,7 @@ import { PreferenceRow } from './PreferenceRow';
 import { PrivacyRow } from './PrivacyRow';
 import { UnsentReviewsRow } from './UnsentReviewsRow';
 
-const THEME_PREFERENCES = ['system', 'light', 'dark'];
+const THEME_ICONS = { system: 'cellphone', light: 'white-balance-sunny', dark: 'weather-night' };
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -35,9 +35,11 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.theme')}
           icon="theme-light-dark"
           tone="info"
-          options={THEME_PREFERENCES.map((value) => ({
+          options={Object.entries(THEME_ICONS).map(([value, icon]) => ({
             value,
             label: t(`settings.themes.${value}`),
+            icon,
+            iconColor: 'textSecondary',
           }))}
         />
 
