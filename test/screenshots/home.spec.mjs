@@ -85,6 +85,20 @@ test('home without data', async ({ backend, captureScreen, openApp, page, t }) =
   await captureScreen('home-empty');
 });
 
+test('saved cities without a catalog', async ({ backend, captureScreen, openApp, page, t }) => {
+  const heldRoutes = [];
+  await page.route(`${backend.url}/restaurants/changes*`, (route) => heldRoutes.push(route));
+  await openApp();
+  await page.getByRole('link', { name: t('settings.title') }).click();
+  await page.getByRole('button', { name: t('offline.savedCities.title') }).click();
+  await captureScreen('saved-cities-loading');
+
+  const response = await heldRoutes[0].fetch();
+  await heldRoutes[0].fulfill({ response, json: { ...(await response.json()), items: [] } });
+  await expect(page.getByRole('heading', { name: t('home.noRestaurants.title') })).toBeVisible();
+  await captureScreen('saved-cities-empty');
+});
+
 test('saved cities and home offline', async ({ backend, captureScreen, openApp, page, t }) => {
   const { items: cities } = await backend.diner.get('/cities');
   const khivaPattern = Object.values(cities.find(({ id }) => id === 'khiva').names).join('|');

@@ -29,6 +29,14 @@ async function openSettingsRow(page, t, name) {
   await waitForHeading(page, name);
 }
 
+async function swipeLeft(page) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width * 0.9, height / 2);
+  await page.mouse.down();
+  await page.mouse.move(width * 0.1, height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
 /** Moves two touch points apart from the centre of the viewport. */
 async function pinchOpen(page) {
   const devTools = await page.context().newCDPSession(page);
@@ -58,8 +66,13 @@ test('about', async ({ backend, captureScreen, openApp, page, t }) => {
     .getByRole('button', { name: t('restaurant.photoLabel', { number: 1, total: photos.length }) })
     .click();
   await captureScreen('restaurant-photo-viewer');
+  const viewer = page.getByRole('dialog');
+  await swipeLeft(page);
+  await expect(viewer.getByText(`2 / ${photos.length}`)).toBeVisible();
   await pinchOpen(page);
-  const photo = page.getByRole('dialog').getByRole('img').first();
+  const photo = viewer.getByRole('img', {
+    name: t('restaurant.photoLabel', { number: 2, total: photos.length }),
+  });
   await expect
     .poll(async () => (await photo.boundingBox()).width)
     .toBeGreaterThan(page.viewportSize().width * 1.5);
