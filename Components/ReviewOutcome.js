@@ -5,6 +5,7 @@ import { enterFromBelow, fadeOut, springConfig } from '../constants/animations';
 import { useAdapters } from '../context/RuntimeContext';
 import { useStyles, useTheme } from '../context/ThemeContext';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useReviewSenderStore } from '../hooks/useStores';
 import { useTranslation } from '../hooks/useTranslation';
 import { Icon } from './Icon';
@@ -24,6 +25,7 @@ export function ReviewOutcome() {
   const { clock, haptics } = useAdapters();
   const styles = useStyles(createStyles);
   const { outcome, hideOutcome } = useReviewSenderStore();
+  const isTapGuarded = useDoubleTapGuard(outcome);
   useAndroidBackButton(outcome !== null, hideOutcome);
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export function ReviewOutcome() {
   if (!outcome) return null;
   return (
     <Animated.View role="status" exiting={fadeOut} style={StyleSheet.absoluteFill}>
-      <Pressable onPress={hideOutcome} style={styles.backdrop}>
+      <Pressable disabled={isTapGuarded} onPress={hideOutcome} style={styles.backdrop}>
         <Animated.View entering={enterFromBelow} style={styles.card}>
           <Disc {...DISCS[outcome]} />
           <Text role="heading" variant="title" align="center">

@@ -11,6 +11,7 @@ import { Touchable } from '../../Components/Touchable';
 import { CURATOR_KEY } from '../../constants/queryKeys';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useStyles } from '../../context/ThemeContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import { moderateReview } from '../../services/api/curator';
@@ -27,11 +28,13 @@ export function ModeratedReviewList({ list, isReportQueue = false, emptyState })
     sendDecision: ({ reviewId, action }) => moderateReview(client, reviewId, action),
     describeResult: ({ action }) => t(`curator.reviewDone.${action}`),
   });
+  const isTapGuarded = useDoubleTapGuard(variables);
 
   const renderButton = (review, action, buttonProps) => (
     <DecisionButton
       action={action}
       isCompact
+      disabled={isTapGuarded}
       isLoading={isPending && variables.reviewId === review.id && variables.action === action}
       onPress={() => mutateAsync({ reviewId: review.id, action }).catch(showError)}
       {...buttonProps}

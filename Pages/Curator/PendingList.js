@@ -39,6 +39,7 @@ export function PendingList({ list }) {
           action="approve"
           aria-label={`${t('curator.actions.approve')}: ${restaurant.name}`}
           isCompact
+          disabled={moderation.isTapGuarded}
           isLoading={moderation.publishingId === restaurant.id}
           onPress={() => moderation.publishRestaurant({ restaurant, action: 'approve' })}
           style={styles.button}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useToast } from '../../hooks/useToast';
 import { useTranslation } from '../../hooks/useTranslation';
 import { moderateRestaurant } from '../../services/api/curator';
@@ -23,6 +24,7 @@ export function useRestaurantModeration({ onDecided, onStaleRevision }) {
     describeResult: ({ restaurant, action }) =>
       t(`curator.restaurantDone.${action}`, { name: restaurant.name }),
   });
+  const isTapGuarded = useDoubleTapGuard(mutation.variables);
 
   function submitDecision({ restaurant, action }, body) {
     return mutation.mutateAsync(
@@ -45,6 +47,7 @@ export function useRestaurantModeration({ onDecided, onStaleRevision }) {
 
   return {
     publishRestaurant,
+    isTapGuarded,
     publishingId: mutation.isPending && !reasonRequest ? mutation.variables.restaurant.id : null,
     reasonRequest,
     requestReason: setReasonRequest,

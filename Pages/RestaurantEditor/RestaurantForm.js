@@ -3,6 +3,7 @@ import { Button } from '../../Components/Button';
 import { FormScreen } from '../../Components/FormScreen';
 import { Notice } from '../../Components/Notice';
 import { TopBar } from '../../Components/TopBar';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AboutStep } from './AboutStep';
 import { AddressStep } from './AddressStep';
@@ -38,6 +39,7 @@ export function RestaurantForm({ restaurant, initialStep }) {
   const editor = useRestaurantEditor(restaurant, initialStep);
   const { form, step, photoUpload } = editor;
   const scrollRef = useRef(null);
+  const isTapGuarded = useDoubleTapGuard(step);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -47,6 +49,7 @@ export function RestaurantForm({ restaurant, initialStep }) {
     <Button
       variant={variant}
       label={t(`restaurantEditor.actions.${action}`)}
+      disabled={action === 'submit' && isTapGuarded}
       isLoading={editor.runningAction === action}
       onPress={() => {
         editor.runAction(action);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/useDebouncedText';
 import {
   fillField,
@@ -8,6 +8,7 @@ import {
   pressControl,
   pressDialogButton,
   pressRadio,
+  waitOutDoubleTap,
 } from '../support/interactions';
 import { sendLiveEvent } from '../support/liveEvents';
 import { testLoadStates } from '../support/loadStates';
@@ -62,6 +63,32 @@ describe('pending restaurants', () => {
 
     expect(await screen.findByText('No restaurants are waiting')).toBeOnTheScreen();
     expect(restaurant.status).toBe('approved');
+  });
+
+  describe('after an approval, the next card', () => {
+    async function approveFirstOfTwo() {
+      const app = await prepareQueue();
+      app.server.database.addRestaurant({ name: 'Bahor', status: 'pending' });
+      await app.openScreen();
+      await pressButton('Approve: Anhor');
+      await screen.findByText('Pending · 1');
+      return app;
+    }
+
+    test('ignores the second tap of a double tap', async () => {
+      await approveFirstOfTwo();
+
+      expect(screen.getByRole('button', { name: 'Approve: Bahor' })).toBeDisabled();
+    });
+
+    test('accepts a later tap', async () => {
+      const { adapters } = await approveFirstOfTwo();
+      await waitOutDoubleTap(adapters);
+
+      await pressButton('Approve: Bahor');
+
+      expect(await screen.findByText('No restaurants are waiting')).toBeOnTheScreen();
+    });
   });
 
   test('an approved restaurant is in the Places list without a refresh', async () => {
@@ -245,6 +272,19 @@ test.each([
 
   expect(await screen.findByText('No reported reviews')).toBeOnTheScreen();
   expect(review.status).toBe(expectedStatus);
+});
+
+test('a double tap on Keep does not decide the next report', async () => {
+  const { server, restaurant, openScreen } = await prepareQueue();
+  server.database.addReview(restaurant, { status: 'reported' });
+  server.database.addReview(restaurant, { status: 'reported' });
+  await openScreen();
+  await pressControl('tab', 'Reports · 2');
+
+  await fireEventAsync.press((await screen.findAllByRole('button', { name: 'Keep' }))[0]);
+
+  await screen.findByText('Reports · 1');
+  expect(screen.getByRole('button', { name: 'Keep' })).toBeDisabled();
 });
 
 describe('search', () => {

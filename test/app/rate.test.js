@@ -2,7 +2,13 @@ import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-
 import { buildQuestion, buildQuestionnaire } from '../../dev/fakeServer/builders';
 import { createTableStore } from '../../stores/tableStore';
 import { DAY_MS } from '../../utils/tashkentTime';
-import { fillField, openTab, pressButton, pressRadio } from '../support/interactions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressRadio,
+  waitOutDoubleTap,
+} from '../support/interactions';
 import {
   ALREADY_RATED,
   chooseStars,
@@ -123,6 +129,28 @@ describe('the form', () => {
     await sendReview();
 
     expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+});
+
+describe('the confirmation', () => {
+  test('ignores the second tap of a double tap', async () => {
+    await openRateScreen();
+    await sendReview();
+
+    await fireEventAsync.press(await screen.findByText('Thank you'));
+
+    expect(screen.getByText('Thank you')).toBeOnTheScreen();
+  });
+
+  test('closes on a later tap', async () => {
+    const { adapters } = await openRateScreen();
+    await sendReview();
+    const title = await screen.findByText('Thank you');
+    await waitOutDoubleTap(adapters);
+
+    await fireEventAsync.press(title);
+
+    expect(screen.queryByText('Thank you')).toBeNull();
   });
 });
 

@@ -7,6 +7,7 @@ import {
   pressControl,
   pressDialogButton,
   pressRadio,
+  waitOutDoubleTap,
 } from '../support/interactions';
 import {
   openNewRestaurant,
@@ -31,6 +32,12 @@ async function fillRequiredFields() {
   await pressMap(PIN);
   await pressButton('Next');
   await pressButton('Next');
+}
+
+async function pressSubmit(adapters) {
+  await screen.findByRole('button', { name: 'Submit' });
+  await waitOutDoubleTap(adapters);
+  await pressButton('Submit');
 }
 
 test('categories that failed to load can be retried', async () => {
@@ -119,15 +126,23 @@ describe('saving', () => {
 
 describe('submitting', () => {
   test('a new restaurant is submitted from the last step', async () => {
-    const { server } = await openNewRestaurant();
+    const { adapters, server } = await openNewRestaurant();
 
     await fillRequiredFields();
-    await pressButton('Submit');
+    await pressSubmit(adapters);
 
     expect(await screen.findByText('Pending')).toBeVisible();
     expect(server.database.restaurants).toMatchObject([
       { name: 'Anhor', categoryId: 'teahouse', cityId: 'khiva', hours: null, ...PIN },
     ]);
+  });
+
+  test('a double tap on Next does not reach Submit', async () => {
+    await openRestaurantEditor('Hours', { status: 'draft' });
+
+    await pressButton('Next');
+
+    expect(await screen.findByRole('button', { name: 'Submit' })).toBeDisabled();
   });
 
   test('Next stays on a step with a missing field', async () => {
@@ -164,33 +179,37 @@ describe('submitting', () => {
   });
 
   test('Submit leads to the step of a missing field', async () => {
-    await openRestaurantEditor('Photos', { status: 'draft', district: null });
+    const { adapters } = await openRestaurantEditor('Photos', { status: 'draft', district: null });
 
-    await pressButton('Submit');
+    await pressSubmit(adapters);
 
     expect(await screen.findByText('This is required')).toBeVisible();
     expect(screen.getByRole('tab', { name: 'Address' })).toBeSelected();
   });
 
   test('a pin that the server refuses is marked on its step', async () => {
-    const { restaurant, server } = await openRestaurantEditor('Photos', { status: 'draft' });
+    const { adapters, restaurant, server } = await openRestaurantEditor('Photos', {
+      status: 'draft',
+    });
     server.failRequests(`POST /manager/restaurants/${restaurant.id}/submit`, {
       status: 422,
       code: 'validation_failed',
       errors: [{ field: 'lat', code: 'outside_uzbekistan' }],
     });
 
-    await pressButton('Submit');
+    await pressSubmit(adapters);
 
     expect(await screen.findByText('The pin must be in Uzbekistan')).toBeVisible();
     expect(screen.getByRole('tab', { name: 'Address' })).toBeSelected();
   });
 
   test('a submission whose response was lost is not sent twice', async () => {
-    const { restaurant, server } = await openRestaurantEditor('Photos', { status: 'draft' });
+    const { adapters, restaurant, server } = await openRestaurantEditor('Photos', {
+      status: 'draft',
+    });
     const submitRoute = `POST /manager/restaurants/${restaurant.id}/submit`;
     server.dropResponses(submitRoute);
-    await pressButton('Submit');
+    await pressSubmit(adapters);
     await findOfflineMessage();
 
     await pressButton(/^(Submit|Save)$/);
@@ -200,11 +219,13 @@ describe('submitting', () => {
   });
 
   test('leaving after a failed submission of a saved draft asks nothing', async () => {
-    const { restaurant, server } = await openRestaurantEditor('Address', { status: 'draft' });
+    const { adapters, restaurant, server } = await openRestaurantEditor('Address', {
+      status: 'draft',
+    });
     server.dropRequests(`POST /manager/restaurants/${restaurant.id}/submit`);
     await fillField('District', 'Chilonzor');
     await pressControl('tab', 'Photos');
-    await pressButton('Submit');
+    await pressSubmit(adapters);
     await findOfflineMessage();
 
     await pressButton('Back');

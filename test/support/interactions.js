@@ -1,5 +1,6 @@
 // What a user does. Each function waits for its element to appear.
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapGuard';
 
 export async function pressControl(role, name) {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -23,6 +24,11 @@ export async function openTab(name) {
   // Paper's tab bar ignores presses until it has been measured.
   await fireEventAsync(bar, 'layout', { nativeEvent: { layout: { width: 400, height: 80 } } });
   await fireEventAsync.press(within(bar).getByLabelText(name));
+}
+
+/** Waits so long that the next press is not part of a double tap. */
+export async function waitOutDoubleTap({ clock }) {
+  await act(async () => clock.advanceBy(DOUBLE_TAP_INTERVAL_MS));
 }
 
 /** Switches to another app, such as the system settings, and back. */
