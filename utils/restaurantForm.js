@@ -5,9 +5,13 @@ import { formatPhone } from './format';
 import { hasOverlap } from './hoursEditing';
 import { listRequiredFields } from './restaurantSetup';
 
+/** A label such as `tel:`, and the trunk prefix 8 if it stands apart: 88 is an operator code. */
+const PHONE_LEAD_PATTERN = /^[^\d+]*(8\D)?/;
+
 /** Returns `+998` and nine digits, or `null` when `text` is not a number in Uzbekistan. */
 export function parsePhone(text) {
-  const match = text.replace(/[^\p{L}\p{N}+]/gu, '').match(/^(?:\+?998)?(\d{9})$/);
+  const compactText = text.replace(PHONE_LEAD_PATTERN, '').replace(/[^\p{L}\p{N}+]/gu, '');
+  const match = compactText.match(/^(?:0|998|00998|\+998)?(\d{9})$/);
   return match && `+998${match[1]}`;
 }
 

@@ -14,6 +14,10 @@ test.each([
   '(90) 123-45-67',
   '+998 90 123 45 67',
   '998901234567',
+  '8 90 123 45 67',
+  '(0 90) 123 45 67',
+  '00998 90 123 45 67',
+  'Тел: +998 90 123 45 67',
   '\u202A+998\u00A090\u2011123\u201145\u201167\u202C',
 ])('parsePhone normalises %j', (text) => {
   expect(parsePhone(text)).toBe('+998901234567');
@@ -23,7 +27,7 @@ test('parsePhone keeps a local number that starts like the country code', () => 
   expect(parsePhone('99 812 34 56')).toBe('+998998123456');
 });
 
-test.each(['90 123 45', '+7 901 234 56 78', '+998 12 34 56', '901234567 ext'])(
+test.each(['90 123 45', '+7 901 234 56 78', '+998 12 34 56', '88 123 45 678', '901234567 ext'])(
   'parsePhone rejects %j',
   (text) => {
     expect(parsePhone(text)).toBeNull();

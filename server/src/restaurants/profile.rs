@@ -1,6 +1,9 @@
 //! The profile that a manager saves, and its rules.
 
+use std::sync::LazyLock;
+
 use garde::Validate;
+use regex::Regex;
 use sea_orm::{ConnectionTrait, EntityTrait, SelectExt};
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -22,6 +25,9 @@ use crate::validation::{
 
 const PHONE_PREFIX: &str = "+998";
 const PHONE_DIGIT_COUNT: usize = 9;
+/// A label such as `tel:`, and the trunk prefix 8 if it stands apart: 88 is an operator code.
+static PHONE_LEAD_PATTERN: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new(r"^[^0-9+]*(8[^0-9])?").expect("the pattern is valid"));
 
 /// A draft needs only `name`. Submitting also needs the category, city, district, address and a
 /// pin inside Uzbekistan.
@@ -91,13 +97,14 @@ fn check_phone(text: &str, (): &()) -> garde::Result {
 
 /// Returns `+998` and nine digits.
 fn normalize_phone(text: &str) -> Option<String> {
-    let compact: String = text
+    let compact: String = PHONE_LEAD_PATTERN
+        .replace(text, "")
         .chars()
         .filter(|&character| character.is_alphanumeric() || character == '+')
         .collect();
     let (prefix, digits) =
         compact.split_at_checked(compact.len().checked_sub(PHONE_DIGIT_COUNT)?)?;
-    let is_valid = matches!(prefix, "" | "998" | PHONE_PREFIX)
+    let is_valid = matches!(prefix, "" | "0" | "998" | "00998" | PHONE_PREFIX)
         && digits.bytes().all(|byte| byte.is_ascii_digit());
     is_valid.then(|| format!("{PHONE_PREFIX}{digits}"))
 }

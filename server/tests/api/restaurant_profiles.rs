@@ -149,6 +149,10 @@ async fn typed_phone_numbers_are_stored_in_one_form() {
         "998 99 812 34 56",
         "(99) 812-34-56",
         "998123456",
+        "8 99 812 34 56",
+        "(0 99) 812 34 56",
+        "00998 99 812 34 56",
+        "Тел: +998 99 812 34 56",
         "\u{202a}+998\u{a0}99\u{a0}812‑34‑56\u{202c}",
     ] {
         let saved = restaurant.update_profile(json!({ "phone": phone })).await;
@@ -165,6 +169,7 @@ async fn foreign_or_incomplete_phone_number_is_refused() {
         "+7 901 234 56 78",
         "90 123 45 6",
         "+998 90 123 4",
+        "88 123 45 678",
         "телефон",
         "901234567 ext",
     ] {
