@@ -6,21 +6,26 @@ use crate::menus::{MenuItem, get_unit_label};
 
 const THIN_SPACE: char = '\u{2009}';
 
+fn group_digits(digits: &str) -> String {
+    let mut text = digits.to_owned();
+    for index in (1..digits.len()).rev().skip(2).step_by(3) {
+        text.insert(index, THIN_SPACE);
+    }
+    text
+}
+
 impl Strings {
     pub fn format_price(&self, price_uzs: i32) -> String {
-        let mut digits = price_uzs.to_string();
-        for index in (1..digits.len()).rev().skip(2).step_by(3) {
-            digits.insert(index, THIN_SPACE);
-        }
-        format!("{digits} {}", self.currency)
+        format!("{} {}", group_digits(&price_uzs.to_string()), self.currency)
     }
 
     /// Returns `None` unless the item has both a weight and a unit.
     pub fn format_weight(&self, item: &MenuItem) -> Option<String> {
-        let amount = item
-            .weight?
-            .to_string()
-            .replace('.', self.decimal_separator);
+        let weight = item.weight?.to_string();
+        let amount = match weight.split_once('.') {
+            Some((integer, fraction)) => group_digits(integer) + self.decimal_separator + fraction,
+            None => group_digits(&weight),
+        };
         let unit = get_unit_label(item.unit?, self.language);
         Some(format!("{amount} {unit}"))
     }
@@ -38,6 +43,9 @@ impl Strings {
             [] => self.closed.to_owned(),
             [interval] if interval.open == "00:00" && interval.close == "00:00" => {
                 self.open_all_day.to_owned()
+            }
+            [interval] if interval.open == interval.close => {
+                self.open_all_day_from.replace("{time}", &interval.open)
             }
             _ => intervals
                 .iter()

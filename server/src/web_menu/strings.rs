@@ -23,6 +23,8 @@ pub struct Strings {
     pub today: &'static str,
     pub closed: &'static str,
     pub open_all_day: &'static str,
+    /// `{time}` stands for the opening time.
+    pub open_all_day_from: &'static str,
     /// Monday first.
     pub weekdays: [&'static str; 7],
     pub service_charge: &'static str,
@@ -65,6 +67,7 @@ const KARAKALPAK: Strings = Strings {
     today: "Búgin",
     closed: "Jabıq",
     open_all_day: "Kúni-túni",
+    open_all_day_from: "24 saat, baslanıwı {time}",
     weekdays: [
         "Dúyshembi",
         "Siyshembi",
@@ -105,6 +108,7 @@ const UZBEK: Strings = Strings {
     today: "Bugun",
     closed: "Yopiq",
     open_all_day: "Kecha-kunduz",
+    open_all_day_from: "{time} dan 24 soat",
     weekdays: [
         "Dushanba",
         "Seshanba",
@@ -150,6 +154,7 @@ const RUSSIAN: Strings = Strings {
     today: "Сегодня",
     closed: "Закрыто",
     open_all_day: "Круглосуточно",
+    open_all_day_from: "24 часа с {time}",
     weekdays: [
         "Понедельник",
         "Вторник",
@@ -193,6 +198,7 @@ const ENGLISH: Strings = Strings {
     today: "Today",
     closed: "Closed",
     open_all_day: "Open 24 hours",
+    open_all_day_from: "24 hours from {time}",
     weekdays: [
         "Monday",
         "Tuesday",

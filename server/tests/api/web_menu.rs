@@ -53,6 +53,32 @@ async fn item_shows_its_price_weight_availability_and_lazy_small_photo() {
 }
 
 #[tokio::test]
+async fn digits_of_a_weight_are_grouped() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_approved_restaurant(json!({})).await;
+    let section_id = restaurant.create_section("Osh").await;
+    let item = json!({ "weight": 12_000.5, "unit": "g" });
+    restaurant.create_item(&section_id, item).await;
+
+    let response = get_page(&app, &restaurant.id, "?language=en").await;
+
+    response.assert_text_contains("12\u{2009}000.5 g");
+}
+
+#[tokio::test]
+async fn equal_opening_and_closing_times_show_as_24_hours() {
+    let app = TestApp::new().await;
+    let hours = json!({ "mon": [{ "open": "06:00", "close": "06:00" }] });
+    let restaurant = app
+        .create_approved_restaurant(json!({ "hours": hours }))
+        .await;
+
+    let response = get_page(&app, &restaurant.id, "?language=en").await;
+
+    response.assert_text_contains("24 hours from 06:00");
+}
+
+#[tokio::test]
 async fn menu_edit_shows_on_the_next_request() {
     let app = TestApp::new().await;
     let restaurant = app.create_approved_restaurant(json!({})).await;
