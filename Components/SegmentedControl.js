@@ -45,5 +45,5 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       paddingHorizontal: spacing.xs,
       borderRadius: radii.sm,
     },
-    selected: { ...shadows.card, backgroundColor: colors.surface },
+    selected: { ...shadows.card, backgroundColor: colors.surfaceRaised },
   });
