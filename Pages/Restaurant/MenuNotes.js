@@ -43,5 +43,11 @@ const createStyles = ({ spacing }) =>
       paddingLeft: spacing.lg,
       paddingRight: spacing.md,
     },
-    badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+    badges: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.xs + 2,
+      paddingVertical: spacing.sm,
+    },
   });
