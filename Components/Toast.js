@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,9 @@ export function Toast() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(
+      toast.title ? `${toast.title}. ${message}` : message,
+    );
     return clock.schedule(hideToast, DISPLAY_DURATION_MS);
   }, [clock, hideToast, message, toast]);
 
@@ -42,9 +44,16 @@ export function Toast() {
       style={[styles.toast, { bottom }]}
     >
       <Icon name={toast.error ? 'alert-circle' : 'check-circle'} size={20} color="surface" />
-      <Text variant="label" color="surface" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.texts}>
+        {toast.title ? (
+          <Text variant="label" color="surface" numberOfLines={2}>
+            {toast.title}
+          </Text>
+        ) : null}
+        <Text variant={toast.title ? 'bodySmall' : 'label'} color="surface">
+          {message}
+        </Text>
+      </View>
     </Animated.View>
   );
 }
@@ -64,5 +73,5 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       backgroundColor: colors.textPrimary,
       pointerEvents: 'none',
     },
-    message: { flex: 1 },
+    texts: { flex: 1 },
   });

@@ -68,9 +68,9 @@ export function createReviewSenderStore(runtime) {
 
   function announceResult({ error, outcome }, restaurantName) {
     const { t } = createTranslator(runtime.settingsStore.getState().language);
-    const { showError, showToast } = toastStore.getState();
+    const { showTitledError, showToast } = toastStore.getState();
     if (outcome) showToast(t(`reviews.toast.${outcome}`, { name: restaurantName }));
-    else if (error.code === 'duplicate_review') showError(error);
+    else if (error.code === 'duplicate_review') showTitledError(restaurantName, error);
   }
 
   async function sendInBackground(localId) {

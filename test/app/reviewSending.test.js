@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { createStoredValue } from '../../services/storedValue';
 import { MINUTE_MS } from '../../utils/tashkentTime';
 import { openTab, pressButton, pressDialogButton } from '../support/interactions';
@@ -103,6 +103,18 @@ describe('a queued review', () => {
     await pressButton('Retry');
 
     await waitFor(() => expect(server.database.reviews).toMatchObject([{ comment: 'Tasty' }]));
+  });
+
+  test('names its restaurant when a 409 refuses it in the background', async () => {
+    const { adapters, server, endFault } = await queueReview();
+    endFault();
+    server.failRequests('POST /reviews', { status: 409, code: 'duplicate_review' });
+
+    adapters.clock.advanceBy(5000);
+
+    await screen.findByText(ALREADY_RATED);
+    const toast = screen.UNSAFE_getByProps({ role: 'status' });
+    expect(within(toast).getByText('Chinor Osh Markazi')).toBeOnTheScreen();
   });
 
   test('can be edited from Settings', async () => {
