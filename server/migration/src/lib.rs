@@ -20,6 +20,14 @@ impl MigratorTrait for Migrator {
                 name: "0003_create_search_index",
                 sql: include_str!("../sql/0003_create_search_index.sql"),
             }),
+            Box::new(SqlMigration {
+                name: "0004_store_items_in_search_documents",
+                sql: include_str!("../sql/0004_store_items_in_search_documents.sql"),
+            }),
+            Box::new(SqlMigration {
+                name: "0005_cover_feedback_with_index",
+                sql: include_str!("../sql/0005_cover_feedback_with_index.sql"),
+            }),
         ]
     }
 }

@@ -1,3 +1,4 @@
+use compact_str::CompactString;
 use sea_orm::FromJsonQueryResult;
 use sea_orm::entity::prelude::*;
 use serde::{Deserialize, Serialize};
@@ -106,8 +107,10 @@ pub struct WeeklyHours {
 /// Times as `HH:mm`. A `close` at or before `open` lies on the next day.
 #[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 pub struct OpeningInterval {
-    pub open: String,
-    pub close: String,
+    #[schema(value_type = String)]
+    pub open: CompactString,
+    #[schema(value_type = String)]
+    pub close: CompactString,
 }
 
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]

@@ -3,6 +3,7 @@
 use sea_orm::{
     ConnectionTrait, DatabaseTransaction, EntityTrait, QueryOrder, QuerySelect, raw_sql,
 };
+use serde_json::json;
 use uuid::Uuid;
 
 use super::text::{create_search_key, get_rules_version};
@@ -17,18 +18,26 @@ pub async fn index_restaurant(
     transaction: &DatabaseTransaction,
     restaurant: &restaurant::Model,
 ) -> ApiResult<()> {
-    let items: Vec<(Uuid, String)> = select_items(&[restaurant.id])
+    let items: Vec<(Uuid, String, i32)> = select_items(&[restaurant.id])
         .select_only()
-        .columns([menu_item::Column::Id, menu_item::Column::Name])
+        .columns([
+            menu_item::Column::Id,
+            menu_item::Column::Name,
+            menu_item::Column::PriceUzs,
+        ])
         .order_by_asc(menu_section::Column::Position)
         .order_by_asc(menu_item::Column::Position)
         .into_tuple()
         .all(transaction)
         .await?;
-    let item_ids: Vec<u8> = items.iter().flat_map(|(id, _)| id.into_bytes()).collect();
+    let item_ids: Vec<u8> = items.iter().flat_map(|(id, ..)| id.into_bytes()).collect();
     let item_keys: String = items
         .iter()
-        .map(|(_, name)| create_search_key(name) + "\n")
+        .map(|(_, name, _)| create_search_key(name) + "\n")
+        .collect();
+    let item_values: String = items
+        .iter()
+        .map(|(_, name, price_uzs)| json!([name, price_uzs]).to_string() + "\n")
         .collect();
     let name_key = create_search_key(&restaurant.name);
     let details_key = create_details_key(transaction, restaurant).await?;
@@ -39,19 +48,19 @@ pub async fn index_restaurant(
         Sqlite,
         "INSERT INTO search_documents (
              restaurant_id, rules_version, rating_tenths, category_id, city_id,
-             name_key, details_key, item_keys, item_ids
+             name_key, details_key, item_keys, item_ids, item_values
          ) VALUES (
              {restaurant.id}, {rules_version}, {restaurant.rating_tenths}, {restaurant.category_id},
-             {restaurant.city_id}, {name_key}, {details_key}, {item_keys}, {item_ids}
+             {restaurant.city_id}, {name_key}, {details_key}, {item_keys}, {item_ids}, {item_values}
          )
          ON CONFLICT (restaurant_id) DO UPDATE
-         SET (rules_version, category_id, city_id, name_key, details_key, item_keys, item_ids) = (
+         SET (rules_version, category_id, city_id, name_key, details_key, item_keys, item_ids, item_values) = (
              excluded.rules_version, excluded.category_id, excluded.city_id, excluded.name_key,
-             excluded.details_key, excluded.item_keys, excluded.item_ids
+             excluded.details_key, excluded.item_keys, excluded.item_ids, excluded.item_values
          )
-         WHERE (rules_version, category_id, city_id, name_key, details_key, item_keys, item_ids) IS NOT (
+         WHERE (rules_version, category_id, city_id, name_key, details_key, item_ids, item_values) IS NOT (
              excluded.rules_version, excluded.category_id, excluded.city_id, excluded.name_key,
-             excluded.details_key, excluded.item_keys, excluded.item_ids
+             excluded.details_key, excluded.item_ids, excluded.item_values
          )"
     );
     transaction.execute_raw(statement).await?;

@@ -1,7 +1,7 @@
 //! Reads one page of matching restaurants with their matching items.
 
-use std::collections::HashMap;
-
+use anyhow::Context;
+use bstr::ByteSlice;
 use sea_orm::{DatabaseTransaction, FromQueryResult, raw_sql};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -33,7 +33,7 @@ pub struct SearchResult {
     matched_items: Vec<MatchedItem>,
 }
 
-#[derive(Serialize, ToSchema, FromQueryResult)]
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct MatchedItem {
     id: Uuid,
@@ -49,27 +49,19 @@ pub async fn search_restaurants(
     page_query: &PageQuery,
 ) -> ApiResult<Page<SearchResult>> {
     let matches = find_matches(snapshot, &parse_terms(text), filter, page_query).await?;
-    let page: Page<Match> = page_query.build_page(matches, |entry| (entry.tier, entry.sort_key));
-    let mut items_by_id = load_matched_items(snapshot, &page.items).await?;
-    let results = page.items.into_iter().map(|entry| SearchResult {
-        summary: entry.summary,
-        matched_items: entry
-            .item_ids
-            .iter()
-            .filter_map(|id| items_by_id.remove(id))
-            .collect(),
-    });
-    Ok(Page {
-        items: results.collect(),
-        next_cursor: page.next_cursor,
-    })
+    Ok(page_query.build_page(matches, |entry| (entry.tier, entry.sort_key)))
 }
 
 struct Match {
     tier: Tier,
     sort_key: i64,
-    summary: RestaurantSummary,
-    item_ids: Vec<Uuid>,
+    result: SearchResult,
+}
+
+impl From<Match> for SearchResult {
+    fn from(entry: Match) -> Self {
+        entry.result
+    }
 }
 
 /// A document that the index returned, with the columns of its restaurant's summary.
@@ -78,8 +70,9 @@ struct Candidate {
     sort_key: i64,
     name_key: String,
     details_key: String,
-    item_keys: String,
+    item_keys: Vec<u8>,
     item_ids: Vec<u8>,
+    item_values: Vec<u8>,
     id: Uuid,
     name: String,
     category_id: Option<String>,
@@ -96,7 +89,7 @@ struct Candidate {
 impl Candidate {
     /// Returns `None` when the restaurant belongs to an earlier tier, or when the terms are spread
     /// over several items, which an index of whole restaurants cannot tell.
-    fn into_match(self, terms: &[Term], tier: Tier) -> Option<Match> {
+    fn into_match(self, terms: &[Term], tier: Tier) -> ApiResult<Option<Match>> {
         let all_terms: Vec<&Term> = terms.iter().collect();
         let mut item_terms = all_terms.clone();
         item_terms.retain(|term| !term.matches_key(&self.name_key));
@@ -108,30 +101,51 @@ impl Candidate {
             (false, false) => Tier::Menu,
         };
         if best_tier != tier {
-            return None;
+            return Ok(None);
         }
 
-        let mut item_ids = self.find_item_ids(&all_terms);
-        if item_ids.is_empty() && tier == Tier::Menu && item_terms.len() < all_terms.len() {
-            item_ids = self.find_item_ids(&item_terms);
+        let mut item_indexes = self.find_item_indexes(&all_terms);
+        if item_indexes.is_empty() && tier == Tier::Menu && item_terms.len() < all_terms.len() {
+            item_indexes = self.find_item_indexes(&item_terms);
         }
-        (tier != Tier::Menu || !item_ids.is_empty()).then(|| Match {
+        if item_indexes.is_empty() && tier == Tier::Menu {
+            return Ok(None);
+        }
+        let items = item_indexes.into_iter().take(MATCHED_ITEM_MAX_COUNT);
+        Ok(Some(Match {
             tier,
             sort_key: self.sort_key,
-            summary: self.into_summary(),
-            item_ids,
-        })
+            result: SearchResult {
+                matched_items: items
+                    .map(|index| self.read_item(index))
+                    .collect::<anyhow::Result<_>>()?,
+                summary: self.into_summary(),
+            },
+        }))
     }
 
-    fn find_item_ids(&self, terms: &[&Term]) -> Vec<Uuid> {
+    /// Returns the sorted indexes of the items that match all of `terms`.
+    fn find_item_indexes(&self, terms: &[&Term]) -> Vec<usize> {
+        terms
+            .iter()
+            .map(|term| term.find_matching_lines(&self.item_keys))
+            .reduce(|mut indexes, other_indexes| {
+                indexes.retain(|index| other_indexes.binary_search(index).is_ok());
+                indexes
+            })
+            .unwrap_or_default()
+    }
+
+    fn read_item(&self, index: usize) -> anyhow::Result<MatchedItem> {
         let (ids, _) = self.item_ids.as_chunks();
-        self.item_keys
-            .lines()
-            .zip(ids)
-            .filter(|(key, _)| terms.iter().all(|term| term.matches_key(key)))
-            .map(|(_, id)| Uuid::from_bytes(*id))
-            .take(MATCHED_ITEM_MAX_COUNT)
-            .collect()
+        let line = self.item_values.lines().nth(index);
+        let json = line.with_context(|| format!("item_values has no line {index}"))?;
+        let (name, price_uzs) = serde_json::from_slice(json)?;
+        Ok(MatchedItem {
+            id: Uuid::from_bytes(ids[index]),
+            name,
+            price_uzs,
+        })
     }
 
     fn into_summary(self) -> RestaurantSummary {
@@ -173,8 +187,8 @@ async fn find_matches(
         let statement = raw_sql!(
             Sqlite,
             "SELECT sort_key, document.name_key, document.details_key, document.item_keys, item_ids,
-                 restaurants.id, name, restaurants.category_id, restaurants.city_id, district,
-                 lat, lng, photos, hours, rating_count, rating_distribution
+                 item_values, restaurants.id, name, restaurants.category_id, restaurants.city_id,
+                 district, lat, lng, photos, hours, rating_count, rating_distribution
              FROM search_index({fts_query})
              CROSS JOIN search_documents AS document ON sort_key = search_index.rowid
              CROSS JOIN restaurants ON restaurants.id = restaurant_id
@@ -193,8 +207,9 @@ async fn find_matches(
         } else {
             position = tier.get_next().map(|next_tier| (next_tier, 0));
         }
-        let candidates = candidates.into_iter();
-        matches.extend(candidates.filter_map(|candidate| candidate.into_match(terms, tier)));
+        for candidate in candidates {
+            matches.extend(candidate.into_match(terms, tier)?);
+        }
     }
     Ok(matches)
 }
@@ -213,22 +228,4 @@ fn build_fts_filter(filter: &SearchFilter) -> Option<String> {
         is_valid_id.then(|| format!(" AND {column} : \"{id}\""))
     })
     .collect()
-}
-
-async fn load_matched_items(
-    snapshot: &DatabaseTransaction,
-    matches: &[Match],
-) -> ApiResult<HashMap<Uuid, MatchedItem>> {
-    let ids: Vec<&Uuid> = matches.iter().flat_map(|entry| &entry.item_ids).collect();
-    // One JSON parameter keeps the SQL constant, so the prepared statement is reused.
-    let ids_json = serde_json::json!(ids).to_string();
-    let statement = raw_sql!(
-        Sqlite,
-        "SELECT menu_items.id, name, price_uzs
-         FROM json_each({ids_json}) CROSS JOIN menu_items ON menu_items.id = unhex(value, '-')"
-    );
-    let items = MatchedItem::find_by_statement(statement)
-        .all(snapshot)
-        .await?;
-    Ok(items.into_iter().map(|item| (item.id, item)).collect())
 }

@@ -4,6 +4,8 @@ use std::cmp::Reverse;
 use std::collections::{BTreeMap, HashMap};
 use std::sync::LazyLock;
 
+use memchr::memchr_iter;
+use memchr::memmem::Finder;
 use serde::Deserialize;
 
 static RULES: LazyLock<Rules> = LazyLock::new(|| {
@@ -69,13 +71,13 @@ pub fn normalize_words(text: &str) -> Vec<String> {
 }
 
 /// One word of a query.
-#[derive(Debug, PartialEq)]
 pub struct Term {
     /// The term matches a reading that starts with one of these.
     pub prefixes: Vec<String>,
     /// The term matches a reading that equals one of these.
     pub synonyms: Vec<String>,
-    key_substrings: Vec<String>,
+    /// One finder per substring of a search key that is a match.
+    finders: Vec<Finder<'static>>,
 }
 
 impl Term {
@@ -94,21 +96,39 @@ impl Term {
             .cloned()
             .collect();
 
-        let key_substrings = prefixes
+        let finders = prefixes
             .iter()
             .map(|prefix| format!(" {prefix}"))
             .chain(synonyms.iter().map(|synonym| format!(" {synonym} ")))
+            .map(|substring| Finder::new(&substring).into_owned())
             .collect();
         Self {
             prefixes,
             synonyms,
-            key_substrings,
+            finders,
         }
     }
 
     pub fn matches_key(&self, search_key: &str) -> bool {
-        let mut substrings = self.key_substrings.iter();
-        substrings.any(|substring| search_key.contains(substring))
+        let mut finders = self.finders.iter();
+        finders.any(|finder| finder.find(search_key.as_bytes()).is_some())
+    }
+
+    /// Returns the sorted indexes of the matching lines of `search_keys`, which has a key per line.
+    /// One search of the whole text is several times faster than one search per line.
+    pub fn find_matching_lines(&self, search_keys: &[u8]) -> Vec<usize> {
+        let mut line_indexes = Vec::new();
+        for finder in &self.finders {
+            let (mut line_index, mut previous_offset) = (0, 0);
+            for offset in finder.find_iter(search_keys) {
+                line_index += memchr_iter(b'\n', &search_keys[previous_offset..offset]).count();
+                previous_offset = offset;
+                line_indexes.push(line_index);
+            }
+        }
+        line_indexes.sort_unstable();
+        line_indexes.dedup();
+        line_indexes
     }
 }
 
@@ -258,6 +278,20 @@ mod tests {
         fn words_match_in_any_order(first in WORD_PATTERN, second in WORD_PATTERN) {
             let (query, text) = (format!("{second} {first}"), format!("{first}, {second}"));
             prop_assert!(is_match(&query, &text));
+        }
+
+        #[test]
+        fn matching_lines_are_those_whose_key_matches(
+            query in "[aoshk]{1,3}",
+            names in prop::collection::vec("[aoshk ]{0,12}", 0..20),
+        ) {
+            let keys: Vec<String> = names.iter().map(|name| create_search_key(name)).collect();
+            let term = Term::from_word(&query);
+
+            let line_indexes = term.find_matching_lines(keys.join("\n").as_bytes());
+
+            let expected_indexes = (0..keys.len()).filter(|&index| term.matches_key(&keys[index]));
+            prop_assert_eq!(line_indexes, Vec::from_iter(expected_indexes));
         }
 
         #[test]

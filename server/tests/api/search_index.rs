@@ -4,7 +4,7 @@ use piyola_server::search::index_outdated_restaurants;
 use sea_orm::ConnectionTrait;
 use serde_json::json;
 
-use crate::support::{TestApp, build_item};
+use crate::support::{TestApp, build_item, read_json};
 
 /// Panics when the statement fails.
 async fn execute_sql(app: &TestApp, sql: &str) {
@@ -42,6 +42,18 @@ async fn renamed_item_is_found_only_by_its_new_name() {
 
     assert!(app.search_names("manti").await.is_empty());
     assert_eq!(app.search_names("somsa").await, ["Chinor"]);
+}
+
+#[tokio::test]
+async fn matched_item_shows_its_new_price() {
+    let app = TestApp::new().await;
+    let restaurant = app.create_approved_restaurant(json!({})).await;
+    restaurant.import_menu("name,price\nManti,38000").await;
+
+    restaurant.import_menu("name,price\nManti,41000").await;
+
+    let page = read_json(app.get_search("manti")).await;
+    assert_eq!(page["items"][0]["matchedItems"][0]["priceUzs"], 41_000);
 }
 
 #[tokio::test]
