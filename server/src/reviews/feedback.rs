@@ -5,20 +5,21 @@ use std::collections::{HashMap, HashSet};
 use axum::Json;
 use axum::extract::State;
 use chrono::{DateTime, Utc};
-use sea_orm::QuerySelect;
+use sea_orm::{DerivePartialModel, Order, QuerySelect};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::answers::list_allowed_answers;
 use super::inbox::InboxFilter;
-use super::queries::build_newest_first_keyset;
+use super::queries::NEWEST_FIRST_COLUMNS;
 use crate::auth::Manager;
 use crate::entities::questionnaire::{self, Question, QuestionType};
 use crate::entities::restaurant::RatingDistribution;
-use crate::entities::review::{self, Answer};
+use crate::entities::review::{self, Answer, Answers};
 use crate::error::ApiResult;
 use crate::extract::{PathId, ValidQuery};
+use crate::pagination::Keyset;
 use crate::questionnaires::select_published_versions;
 use crate::state::SharedState;
 
@@ -107,6 +108,17 @@ impl QuestionResult {
     }
 }
 
+/// Only columns of the index `reviews_by_restaurant`, so that no table row is read.
+#[derive(DerivePartialModel)]
+#[sea_orm(entity = "review::Entity")]
+struct CountedReview {
+    id: Uuid,
+    created_at: DateTime<Utc>,
+    stars: i32,
+    questionnaire_id: Option<Uuid>,
+    answers: Answers,
+}
+
 #[derive(Default)]
 struct FeedbackBuilder {
     distribution: RatingDistribution,
@@ -149,7 +161,7 @@ impl FeedbackBuilder {
     }
 
     /// Reviews must be added newest first.
-    fn add_review(&mut self, review: &review::Model) {
+    fn add_review(&mut self, review: &CountedReview) {
         self.distribution.add_ratings(review.stars, 1);
         let indexes = review
             .questionnaire_id
@@ -198,11 +210,19 @@ pub async fn get_feedback(
         .select_reviews(&snapshot, manager.id, id, state.clock.now())
         .await?;
     let mut builder = FeedbackBuilder::new(select_published_versions(id).all(&snapshot).await?);
-    let keyset = build_newest_first_keyset();
+    let keyset = Keyset::new(
+        NEWEST_FIRST_COLUMNS,
+        Order::Desc,
+        |review: &CountedReview| (review.created_at, review.id),
+    );
     let mut last_key = None;
     loop {
         let batch_query = keyset.select_after(query.clone(), last_key);
-        let reviews = batch_query.limit(BATCH_SIZE).all(&snapshot).await?;
+        let reviews = batch_query
+            .limit(BATCH_SIZE)
+            .into_partial_model()
+            .all(&snapshot)
+            .await?;
         let Some(last_review) = reviews.last() else {
             return Ok(Json(builder.build_feedback()));
         };

@@ -171,6 +171,19 @@ async fn review_lists_seek_by_their_narrowest_filter_and_the_cursor() {
 }
 
 #[tokio::test]
+async fn feedback_summary_reads_reviews_from_an_index_alone() {
+    let app = TestApp::new().await;
+    let (restaurant, _) = create_reviewed_restaurant(&app).await;
+    let path = format!("/manager/restaurants/{}/feedback", restaurant.id);
+
+    let plan = app
+        .explain_request(restaurant.manager.client.get(&path))
+        .await;
+
+    assert_plan_seeks(&plan, "COVERING INDEX reviews_by_restaurant");
+}
+
+#[tokio::test]
 async fn curator_restaurant_lists_read_in_index_order() {
     let app = TestApp::new().await;
     let (restaurant, _) = create_reviewed_restaurant(&app).await;
