@@ -32,7 +32,6 @@ const definePhoneProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1.5GB',
   projects: [
     { ...sharedSettings, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.js'] },
     definePhoneProject('android'),

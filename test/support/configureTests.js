@@ -4,13 +4,19 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// A query's five-minute garbage collection timer must not keep a Jest worker alive.
+// A query's five-minute garbage collection timer would keep its whole test file in memory.
+const queryTimers = [];
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout,
   setInterval,
   clearInterval,
 });
+afterAll(() => queryTimers.forEach(clearTimeout));
 
 /** Caused by @react-navigation/stack 6, the last release that works with material-bottom-tabs. */
 const EXPECTED_WARNING = /^InteractionManager has been deprecated/;
