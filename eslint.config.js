@@ -33,6 +33,10 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'import/order': ['error', { alphabetize: { order: 'asc' } }],
+      'no-restricted-imports': [
+        'error',
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use RecyclingList.' },
+      ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
@@ -40,5 +44,6 @@ module.exports = defineConfig([
     files: ['bench/**', 'dev/**', 'test/**', 'config/build/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['Components/RecyclingList.js'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);
