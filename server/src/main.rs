@@ -1,17 +1,20 @@
 use std::process::ExitCode;
 
 use clap::Parser;
+use mimalloc::MiMalloc;
 use piyola_server::commands::Command;
+use tokio::runtime;
+
+/// Also replaces `malloc` for SQLite, whose rows are freed on another thread than their own.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
+
+/// The worker pools occupy at most 3 of these threads, and the rest read and write photo files.
+/// Tokio's default starts one per concurrent download, each with a heap of its own.
+const BLOCKING_THREAD_MAX_COUNT: usize = 8;
 
 fn main() -> ExitCode {
-    #[cfg(all(target_os = "linux", target_env = "gnu"))]
-    configure_allocator();
-    run_command()
-}
-
-#[tokio::main]
-async fn run_command() -> ExitCode {
-    match Command::parse().run().await {
+    match run_command() {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");
@@ -20,27 +23,10 @@ async fn run_command() -> ExitCode {
     }
 }
 
-/// Makes glibc return freed memory to the system. By default, each thread's arena keeps what its
-/// largest photo, export or menu needed.
-#[cfg(all(target_os = "linux", target_env = "gnu"))]
-fn configure_allocator() {
-    use std::thread;
-    use std::time::Duration;
-
-    const MMAP_THRESHOLD_BYTES: i32 = 1024 * 1024;
-    const TRIM_INTERVAL: Duration = Duration::from_secs(5);
-
-    // SAFETY: `mallopt` takes no pointers, and no other thread has started yet.
-    unsafe {
-        libc::mallopt(libc::M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES);
-        libc::mallopt(libc::M_TRIM_THRESHOLD, 2 * MMAP_THRESHOLD_BYTES);
-    }
-    // Only `malloc_trim` releases the free pages that lie between live allocations.
-    thread::spawn(|| {
-        loop {
-            thread::sleep(TRIM_INTERVAL);
-            // SAFETY: `malloc_trim` takes no pointers and is thread-safe.
-            unsafe { libc::malloc_trim(0) };
-        }
-    });
+fn run_command() -> anyhow::Result<()> {
+    runtime::Builder::new_multi_thread()
+        .enable_all()
+        .max_blocking_threads(BLOCKING_THREAD_MAX_COUNT)
+        .build()?
+        .block_on(Command::parse().run())
 }
