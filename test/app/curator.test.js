@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { SEARCH_DEBOUNCE_MS } from '../../hooks/useDebouncedText';
 import {
+  expireDoubleTapGuard,
   fillField,
   openTab,
   pressButton,
   pressControl,
   pressDialogButton,
   pressRadio,
-  waitOutDoubleTap,
 } from '../support/interactions';
 import { sendLiveEvent } from '../support/liveEvents';
 import { testLoadStates } from '../support/loadStates';
@@ -83,7 +83,7 @@ describe('pending restaurants', () => {
 
     test('accepts a later tap', async () => {
       const { adapters } = await approveFirstOfTwo();
-      await waitOutDoubleTap(adapters);
+      await expireDoubleTapGuard(adapters);
 
       await pressButton('Approve: Bahor');
 

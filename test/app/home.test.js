@@ -1,41 +1,12 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildDailyHours } from '../../dev/fakeServer/builders';
-import { SEARCH_DEBOUNCE_MS } from '../../hooks/useDebouncedText';
 import { MINUTE_MS } from '../../utils/tashkentTime';
-import { fillField, pressButton, pressControl, pressRadio } from '../support/interactions';
-import { buildMenu } from '../support/menus';
+import { expectCards, getList, openHome, pullToRefresh, toggleFilter } from '../support/home';
+import { pressButton, pressRadio } from '../support/interactions';
 import { createTestApp } from '../support/testApp';
 
 const CHANGES_ROUTE = 'GET /restaurants/changes';
 const OFFLINE_BANNER = 'Offline — showing saved data from 12:00';
-
-const getList = () => screen.UNSAFE_getByProps({ testID: 'restaurant-list' });
-// FlashList recycles its cells, so their order in the tree is not their order on screen.
-const listCardNames = () => getList().props.data.map(({ name }) => name);
-const expectCards = (names) =>
-  waitFor(() => {
-    expect(listCardNames()).toEqual(names);
-    names.forEach((name) => expect(screen.getByText(name)).toBeOnTheScreen());
-  });
-const toggleFilter = (name) => pressControl('checkbox', name);
-const pullToRefresh = () => act(() => getList().props.refreshControl.props.onRefresh());
-
-/** Launches with a restaurant for each of `overridesList`, listed in that order. */
-async function openHome(...overridesList) {
-  const app = await createTestApp();
-  const restaurants = overridesList.map((overrides, index) =>
-    app.server.database.addRestaurant({ ratingAvg: 4.8, ratingCount: 100 - index, ...overrides }),
-  );
-  await app.launch();
-  await screen.findByText(restaurants[0].name);
-
-  const advanceClock = (durationMs) => act(async () => app.adapters.clock.advanceBy(durationMs));
-  async function searchFor(text) {
-    await fillField('Restaurant or dish', text);
-    await advanceClock(SEARCH_DEBOUNCE_MS);
-  }
-  return { ...app, restaurants, advanceClock, searchFor };
-}
 
 describe('states', () => {
   test('a skeleton shows until the first page arrives', async () => {
@@ -255,85 +226,6 @@ describe('Nearest', () => {
     adapters.appState.emitForeground(true);
 
     await expectCards(['Bodom', 'Anor']);
-  });
-});
-
-describe('search', () => {
-  test.each([
-    ['name', 'бодом'],
-    ['category', 'чайхана'],
-    ['district', 'чиланзар'],
-  ])('matches a %s in another script before any request', async (_field, text) => {
-    const { server } = await openHome(
-      { name: 'Anor' },
-      { name: 'Bodom', categoryId: 'teahouse', district: 'Chilonzor' },
-    );
-
-    await fillField('Restaurant or dish', text);
-
-    expect(listCardNames()).toEqual(['Bodom']);
-    expect(server.findRequests('GET /restaurants')).toEqual([]);
-  });
-
-  test('lists a dish match below a name match', async () => {
-    const { searchFor } = await openHome(
-      { name: 'Anor', menu: buildMenu({ name: 'Qovurma lagʻmon' }) },
-      { name: 'Lagman Uyi' },
-      { name: 'Bodom' },
-    );
-
-    await searchFor('лагман');
-
-    await expectCards(['Lagman Uyi', 'Anor']);
-  });
-
-  test('shows the matched dish with its price on the card', async () => {
-    const menu = buildMenu({ name: 'Qovurma lagʻmon', priceUzs: 42_000 });
-    const { searchFor } = await openHome({ name: 'Anor', menu });
-
-    await searchFor('лагман');
-
-    expect(await screen.findByRole('button', { name: /Anor/ })).toHaveTextContent(
-      /Qovurma lagʻmon42\D+000\sso'm/,
-    );
-  });
-
-  test('fetches further dish matches at the end of the list', async () => {
-    const menu = buildMenu({ name: 'Norin' });
-    const { searchFor, server } = await openHome({ name: 'Anor' }, ...Array(51).fill({ menu }));
-    await searchFor('norin');
-    await screen.findAllByText('Norin');
-
-    await fireEventAsync(getList(), 'endReached');
-
-    await waitFor(() => expect(server.findRequests('GET /restaurants')[1].query.cursor).toBe('50'));
-  });
-
-  describe('offline', () => {
-    /** Both restaurants serve the dish, and only the menu of the favourite Bodom is stored. */
-    async function searchOffline() {
-      const menu = buildMenu({ name: 'Norin' });
-      const { adapters, searchFor, server } = await openHome(
-        { name: 'Anor', menu },
-        { name: 'Bodom', menu },
-      );
-      await fireEventAsync.press(screen.getAllByLabelText('Add to favourites')[1]);
-      await waitFor(() => expect(adapters.keyValueStore.entries.has('cacheIndex')).toBe(true));
-      server.dropRequests();
-      await searchFor('норин');
-    }
-
-    test('finds a dish in the stored menus', async () => {
-      await searchOffline();
-
-      await expectCards(['Bodom']);
-    });
-
-    test('says that only the stored menus were searched', async () => {
-      await searchOffline();
-
-      expect(await screen.findByText(/only in the menus on this phone/)).toBeVisible();
-    });
   });
 });
 

@@ -3,11 +3,11 @@ import { buildQuestion, buildQuestionnaire } from '../../dev/fakeServer/builders
 import { createTableStore } from '../../stores/tableStore';
 import { DAY_MS } from '../../utils/tashkentTime';
 import {
+  expireDoubleTapGuard,
   fillField,
   openTab,
   pressButton,
   pressRadio,
-  waitOutDoubleTap,
 } from '../support/interactions';
 import {
   ALREADY_RATED,
@@ -146,7 +146,7 @@ describe('the confirmation', () => {
     const { adapters } = await openRateScreen();
     await sendReview();
     const title = await screen.findByText('Thank you');
-    await waitOutDoubleTap(adapters);
+    await expireDoubleTapGuard(adapters);
 
     await fireEventAsync.press(title);
 

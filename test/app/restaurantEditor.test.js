@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { getMapProps, pressMap } from '../fakes/MapView';
 import {
+  expireDoubleTapGuard,
   fillField,
   openTab,
   pressButton,
   pressControl,
   pressDialogButton,
   pressRadio,
-  waitOutDoubleTap,
 } from '../support/interactions';
 import {
   openNewRestaurant,
@@ -36,7 +36,7 @@ async function fillRequiredFields() {
 
 async function pressSubmit(adapters) {
   await screen.findByRole('button', { name: 'Submit' });
-  await waitOutDoubleTap(adapters);
+  await expireDoubleTapGuard(adapters);
   await pressButton('Submit');
 }
 

@@ -26,8 +26,8 @@ export async function openTab(name) {
   await fireEventAsync.press(within(bar).getByLabelText(name));
 }
 
-/** Waits so long that the next press is not part of a double tap. */
-export async function waitOutDoubleTap({ clock }) {
+/** Advances the fake clock past `DOUBLE_TAP_INTERVAL_MS`. */
+export async function expireDoubleTapGuard({ clock }) {
   await act(async () => clock.advanceBy(DOUBLE_TAP_INTERVAL_MS));
 }
 

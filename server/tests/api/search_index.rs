@@ -4,7 +4,7 @@ use piyola_server::search::index_outdated_restaurants;
 use sea_orm::ConnectionTrait;
 use serde_json::json;
 
-use crate::support::{TestApp, build_item, read_json};
+use crate::support::{TestApp, TestRestaurant, build_item, read_json};
 
 /// Panics when the statement fails.
 async fn execute_sql(app: &TestApp, sql: &str) {
@@ -22,6 +22,14 @@ async fn assert_index_matches_documents(app: &TestApp) {
         "INSERT INTO search_index (search_index, rank) VALUES ('integrity-check', 1)",
     )
     .await;
+}
+
+/// Creates Anor and Behi, both unrated and serving manti, and returns Behi.
+async fn create_second_ranked_restaurant(app: &TestApp) -> TestRestaurant<'_> {
+    app.create_restaurant_with_items(json!({ "name": "Anor" }), &["Manti"])
+        .await;
+    app.create_restaurant_with_items(json!({ "name": "Behi" }), &["Manti"])
+        .await
 }
 
 #[tokio::test]
@@ -99,11 +107,7 @@ async fn changed_district_is_found() {
 #[tokio::test]
 async fn new_review_raises_the_rank() {
     let app = TestApp::new().await;
-    app.create_restaurant_with_items(json!({ "name": "Anor" }), &["Manti"])
-        .await;
-    let restaurant = app
-        .create_restaurant_with_items(json!({ "name": "Behi" }), &["Manti"])
-        .await;
+    let restaurant = create_second_ranked_restaurant(&app).await;
 
     restaurant.create_review(json!({ "stars": 5 })).await;
 
@@ -113,11 +117,7 @@ async fn new_review_raises_the_rank() {
 #[tokio::test]
 async fn hiding_a_review_restores_the_rank() {
     let app = TestApp::new().await;
-    app.create_restaurant_with_items(json!({ "name": "Anor" }), &["Manti"])
-        .await;
-    let restaurant = app
-        .create_restaurant_with_items(json!({ "name": "Behi" }), &["Manti"])
-        .await;
+    let restaurant = create_second_ranked_restaurant(&app).await;
     let review_id = restaurant.create_review(json!({ "stars": 5 })).await;
     // Fills the response cache.
     app.search_names("manti").await;
