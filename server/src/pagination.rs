@@ -5,8 +5,8 @@ use base64::prelude::BASE64_URL_SAFE_NO_PAD;
 use garde::Validate;
 use sea_orm::sea_query::{Expr, ExprTrait, IntoValueTuple};
 use sea_orm::{
-    ConnectionTrait, EntityTrait, IntoSimpleExpr, Order, QueryFilter, QueryOrder, QuerySelect,
-    Select,
+    ConnectionTrait, EntityTrait, IntoSimpleExpr, Order, PartialModelTrait, QueryFilter,
+    QueryOrder, QuerySelect, Select,
 };
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
@@ -145,19 +145,24 @@ impl PageQuery {
             .map_err(|_| ApiError::for_field("cursor", Violation::Invalid))
     }
 
-    /// Fetches the requested page of `query` in the order of `keyset`.
-    pub async fn fetch_page<E, T, Key>(
+    /// Fetches the requested page of `query` in the order of `keyset`, with the columns of `Row`.
+    pub async fn fetch_page<E, Row, T, Key>(
         &self,
         database: &impl ConnectionTrait,
         query: Select<E>,
-        keyset: Keyset<E::Model, Key>,
+        keyset: Keyset<Row, Key>,
     ) -> ApiResult<Page<T>>
     where
-        E: EntityTrait<Model: Into<T>>,
+        E: EntityTrait,
+        Row: PartialModelTrait + Into<T>,
         Key: IntoValueTuple + Serialize + DeserializeOwned,
     {
         let query = keyset.select_after(query, self.decode_cursor()?);
-        let rows = query.limit(self.get_row_limit()).all(database).await?;
+        let rows = query
+            .limit(self.get_row_limit())
+            .into_partial_model()
+            .all(database)
+            .await?;
         Ok(self.build_page(rows, keyset.get_sort_key))
     }
 

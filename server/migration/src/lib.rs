@@ -28,6 +28,10 @@ impl MigratorTrait for Migrator {
                 name: "0005_cover_feedback_with_index",
                 sql: include_str!("../sql/0005_cover_feedback_with_index.sql"),
             }),
+            Box::new(SqlMigration {
+                name: "0006_cover_public_reviews_with_index",
+                sql: include_str!("../sql/0006_cover_public_reviews_with_index.sql"),
+            }),
         ]
     }
 }

@@ -3,18 +3,21 @@
 use axum::Json;
 use axum::response::Response;
 use chrono::{DateTime, Utc};
+use sea_orm::{DerivePartialModel, Order};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::queries::{build_newest_first_keyset, select_listed_reviews};
+use super::queries::{NEWEST_FIRST_COLUMNS, select_listed_reviews};
 use crate::entities::review;
 use crate::error::ApiResult;
 use crate::extract::{PathId, ValidQuery};
-use crate::pagination::{Page, PageQuery};
+use crate::pagination::{Keyset, Page, PageQuery};
 use crate::response_cache::{CacheableRequest, DataScope};
 
-#[derive(Serialize, ToSchema)]
+// The index `reviews_by_restaurant` holds these columns, so a page reads no table row.
+#[derive(Serialize, ToSchema, DerivePartialModel)]
+#[sea_orm(entity = "review::Entity")]
 #[serde(rename_all = "camelCase")]
 pub struct PublicReview {
     id: Uuid,
@@ -55,13 +58,13 @@ pub async fn list_reviews(
     ValidQuery(page_query): ValidQuery<PageQuery>,
 ) -> ApiResult<Response> {
     let build_page = |snapshot| async move {
-        let page: Page<PublicReview> = page_query
-            .fetch_page(
-                &snapshot,
-                select_listed_reviews(id),
-                build_newest_first_keyset(),
-            )
-            .await?;
+        let keyset = Keyset::new(
+            NEWEST_FIRST_COLUMNS,
+            Order::Desc,
+            |review: &PublicReview| (review.created_at, review.id),
+        );
+        let query = select_listed_reviews(id);
+        let page: Page<PublicReview> = page_query.fetch_page(&snapshot, query, keyset).await?;
         Ok(Json(page))
     };
     request

@@ -184,6 +184,17 @@ async fn feedback_summary_reads_reviews_from_an_index_alone() {
 }
 
 #[tokio::test]
+async fn public_review_page_reads_reviews_from_an_index_alone() {
+    let app = TestApp::new().await;
+    let (restaurant, _) = create_reviewed_restaurant(&app).await;
+    let path = format!("/restaurants/{}/reviews", restaurant.id);
+
+    let plan = app.explain_request(app.diner.get(&path)).await;
+
+    assert_plan_seeks(&plan, "COVERING INDEX reviews_by_restaurant");
+}
+
+#[tokio::test]
 async fn curator_restaurant_lists_read_in_index_order() {
     let app = TestApp::new().await;
     let (restaurant, _) = create_reviewed_restaurant(&app).await;
