@@ -1,7 +1,9 @@
+use std::ffi::c_long;
 use std::process::ExitCode;
 
 use clap::Parser;
 use mimalloc::MiMalloc;
+use mimalloc::sys::{mi_option_generic_collect, mi_option_purge_delay};
 use piyola_server::commands::Command;
 use tokio::runtime;
 
@@ -9,11 +11,18 @@ use tokio::runtime;
 #[global_allocator]
 static ALLOCATOR: MiMalloc = MiMalloc;
 
+/// How long freed pages stay resident. A delay of 0 costs a fifth of the throughput.
+const PURGE_DELAY_MS: c_long = 10;
+/// The number of slow-path allocations after which a thread collects its freed pages.
+const COLLECT_INTERVAL_ALLOCATION_COUNT: c_long = 1_000;
+
 /// The worker pools occupy at most 3 of these threads, and the rest read and write photo files.
 /// Tokio's default starts one per concurrent download, each with a heap of its own.
 const BLOCKING_THREAD_MAX_COUNT: usize = 8;
 
 fn main() -> ExitCode {
+    mimalloc::option_set(mi_option_purge_delay, PURGE_DELAY_MS);
+    mimalloc::option_set(mi_option_generic_collect, COLLECT_INTERVAL_ALLOCATION_COUNT);
     match run_command() {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
