@@ -5,16 +5,17 @@ const CLOSING_SOON_MS = 30 * MINUTE_MS;
 /** True also for `close === open`, which means 24 hours. */
 export const isOvernight = ({ open, close }) => close <= open;
 
-/** Tells whether `hours` cover a time from `getTashkentTime`. */
-export function isOpenAt(hours, { dayIndex, time }) {
-  const today = hours[WEEKDAYS[dayIndex]];
-  const yesterday = hours[WEEKDAYS[(dayIndex + 6) % 7]];
-  return (
-    today.some(
-      (interval) => time >= interval.open && (time < interval.close || isOvernight(interval)),
-    ) || yesterday.some((interval) => isOvernight(interval) && time < interval.close)
-  );
+/** Returns `isOpen(hours)`, which tells whether `hours` cover a time from `getTashkentTime`. */
+export function createOpenPredicate({ dayIndex, time }) {
+  const today = WEEKDAYS[dayIndex];
+  const yesterday = WEEKDAYS[(dayIndex + 6) % 7];
+  const coversSameDay = (interval) =>
+    time >= interval.open && (time < interval.close || isOvernight(interval));
+  const coversNextDay = (interval) => isOvernight(interval) && time < interval.close;
+  return (hours) => hours[today].some(coversSameDay) || hours[yesterday].some(coversNextDay);
 }
+
+const isOpenAt = (hours, localTime) => createOpenPredicate(localTime)(hours);
 
 /** Returns the time from `start` until `isOpenAt` changes, or `null` when it never does. */
 function findMillisecondsUntilChange(hours, start) {

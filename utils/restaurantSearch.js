@@ -1,5 +1,5 @@
 import { getDistanceMeters } from './distance';
-import { isOpenAt } from './openStatus';
+import { createOpenPredicate } from './openStatus';
 import { listMenuItems } from './restaurantCopies';
 import { createMatcher, createSearchKey } from './searchText';
 import { getTashkentTime } from './tashkentTime';
@@ -19,14 +19,14 @@ const MATCHED_ITEM_MAX_COUNT = 3;
 /** @param {Filters} filters */
 export function filterRestaurants(restaurants, filters) {
   const { cityId, categoryId, minRating, openAt, allowedIds } = filters;
-  const localTime = openAt && getTashkentTime(openAt);
+  const isOpen = openAt && createOpenPredicate(getTashkentTime(openAt));
   return restaurants.filter(
     (restaurant) =>
       (!cityId || restaurant.cityId === cityId) &&
       (!categoryId || restaurant.categoryId === categoryId) &&
       (!minRating || (restaurant.ratingAvg ?? 0) >= minRating) &&
       (!allowedIds || allowedIds.has(restaurant.id)) &&
-      (!localTime || (restaurant.hours !== null && isOpenAt(restaurant.hours, localTime))),
+      (!isOpen || (restaurant.hours !== null && isOpen(restaurant.hours))),
   );
 }
 
