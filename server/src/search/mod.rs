@@ -1,5 +1,6 @@
 //! Search of restaurant names, categories, districts and dishes. See docs/search.md.
 
+mod document;
 mod index;
 mod query;
 mod results;

@@ -1,12 +1,12 @@
 //! Reads one page of matching restaurants with their matching items.
 
-use anyhow::Context;
-use bstr::ByteSlice;
-use sea_orm::{DatabaseTransaction, FromQueryResult, raw_sql};
+use sea_orm::{ConnectionTrait, DatabaseTransaction, FromQueryResult, QueryResult, raw_sql};
 use serde::Serialize;
+use serde_json::Value;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::document::{Document, MatchedItem};
 use super::query::Tier;
 use super::text::{Term, parse_terms};
 use crate::entities::restaurant::{self, PhotoIds, RatingDistribution, WeeklyHours};
@@ -14,7 +14,6 @@ use crate::error::ApiResult;
 use crate::pagination::{Page, PageQuery};
 use crate::restaurants::public_types::RestaurantSummary;
 
-const MATCHED_ITEM_MAX_COUNT: usize = 3;
 const BATCH_MAX_SIZE: u64 = 500;
 
 pub struct SearchFilter {
@@ -31,14 +30,6 @@ pub struct SearchResult {
     /// Present with `q`: the first 3 matching items, or none when only the restaurant matched.
     #[schema(required = false)]
     matched_items: Vec<MatchedItem>,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct MatchedItem {
-    id: Uuid,
-    name: String,
-    price_uzs: i32,
 }
 
 /// Returns approved restaurants by tier, and best rated first within a tier.
@@ -64,15 +55,9 @@ impl From<Match> for SearchResult {
     }
 }
 
-/// A document that the index returned, with the columns of its restaurant's summary.
+/// The columns of `restaurants` that a summary needs.
 #[derive(FromQueryResult)]
-struct Candidate {
-    sort_key: i64,
-    name_key: String,
-    details_key: String,
-    item_keys: Vec<u8>,
-    item_ids: Vec<u8>,
-    item_values: Vec<u8>,
+struct SummaryColumns {
     id: Uuid,
     name: String,
     category_id: Option<String>,
@@ -82,85 +67,23 @@ struct Candidate {
     lng: Option<f64>,
     photos: PhotoIds,
     hours: Option<WeeklyHours>,
-    rating_count: i32,
     rating_distribution: RatingDistribution,
 }
 
-impl Candidate {
-    /// Returns `None` when the restaurant belongs to an earlier tier, or when the terms are spread
-    /// over several items, which an index of whole restaurants cannot tell.
-    fn into_match(self, terms: &[Term], tier: Tier) -> ApiResult<Option<Match>> {
-        let all_terms: Vec<&Term> = terms.iter().collect();
-        let mut item_terms = all_terms.clone();
-        item_terms.retain(|term| !term.matches_key(&self.name_key));
-        let is_name_match = item_terms.is_empty();
-        item_terms.retain(|term| !term.matches_key(&self.details_key));
-        let best_tier = match (is_name_match, item_terms.is_empty()) {
-            (true, _) => Tier::Name,
-            (false, true) => Tier::Profile,
-            (false, false) => Tier::Menu,
-        };
-        if best_tier != tier {
-            return Ok(None);
-        }
-
-        let mut item_indexes = self.find_item_indexes(&all_terms);
-        if item_indexes.is_empty() && tier == Tier::Menu && item_terms.len() < all_terms.len() {
-            item_indexes = self.find_item_indexes(&item_terms);
-        }
-        if item_indexes.is_empty() && tier == Tier::Menu {
-            return Ok(None);
-        }
-        let items = item_indexes.into_iter().take(MATCHED_ITEM_MAX_COUNT);
-        Ok(Some(Match {
-            tier,
-            sort_key: self.sort_key,
-            result: SearchResult {
-                matched_items: items
-                    .map(|index| self.read_item(index))
-                    .collect::<anyhow::Result<_>>()?,
-                summary: self.into_summary(),
-            },
-        }))
-    }
-
-    /// Returns the sorted indexes of the items that match all of `terms`.
-    fn find_item_indexes(&self, terms: &[&Term]) -> Vec<usize> {
-        terms
-            .iter()
-            .map(|term| term.find_matching_lines(&self.item_keys))
-            .reduce(|mut indexes, other_indexes| {
-                indexes.retain(|index| other_indexes.binary_search(index).is_ok());
-                indexes
-            })
-            .unwrap_or_default()
-    }
-
-    fn read_item(&self, index: usize) -> anyhow::Result<MatchedItem> {
-        let (ids, _) = self.item_ids.as_chunks();
-        let line = self.item_values.lines().nth(index);
-        let json = line.with_context(|| format!("item_values has no line {index}"))?;
-        let (name, price_uzs) = serde_json::from_slice(json)?;
-        Ok(MatchedItem {
-            id: Uuid::from_bytes(ids[index]),
-            name,
-            price_uzs,
-        })
-    }
-
-    fn into_summary(self) -> RestaurantSummary {
-        RestaurantSummary::from(restaurant::Model {
-            id: self.id,
-            name: self.name,
-            category_id: self.category_id,
-            city_id: self.city_id,
-            district: self.district,
-            lat: self.lat,
-            lng: self.lng,
-            photos: self.photos,
-            hours: self.hours,
-            rating_count: self.rating_count,
-            rating_distribution: self.rating_distribution,
+impl From<SummaryColumns> for RestaurantSummary {
+    fn from(columns: SummaryColumns) -> Self {
+        Self::from(restaurant::Model {
+            id: columns.id,
+            name: columns.name,
+            category_id: columns.category_id,
+            city_id: columns.city_id,
+            district: columns.district,
+            lat: columns.lat,
+            lng: columns.lng,
+            photos: columns.photos,
+            hours: columns.hours,
+            rating_count: columns.rating_distribution.count_ratings(),
+            rating_distribution: columns.rating_distribution,
             ..restaurant::Model::default()
         })
     }
@@ -177,41 +100,58 @@ async fn find_matches(
     let Some(fts_filter) = build_fts_filter(filter).filter(|_| !terms.is_empty()) else {
         return Ok(Vec::new());
     };
-    let mut matches = Vec::new();
+    let mut matches: Vec<Match> = Vec::new();
     let mut batch_size = page_query.get_row_limit();
     while let Some((tier, last_sort_key)) = position
         && matches.len() <= page_query.get_page_size()
     {
         let fts_query = tier.build_fts_query(terms) + &fts_filter;
-        // The upper bound is the first sort_key below the minimum rating; see search_documents.
+        // A tier's query also finds the matches of the earlier tiers, which need no second reading.
+        let matched_keys: Value = matches.iter().map(|entry| entry.sort_key).collect();
+        let row_limit = batch_size - matches.len() as u64;
+        // A sort_key is (50 - rating_tenths) << 32 | id; see search_documents.
         let statement = raw_sql!(
             Sqlite,
             "SELECT sort_key, document.name_key, document.details_key, document.item_keys, item_ids,
                  item_values, restaurants.id, name, restaurants.category_id, restaurants.city_id,
-                 district, lat, lng, photos, hours, rating_count, rating_distribution
+                 district, lat, lng, photos, hours, rating_distribution
              FROM search_index({fts_query})
-             CROSS JOIN search_documents AS document ON sort_key = search_index.rowid
+             CROSS JOIN search_documents AS document ON document.id = search_index.rowid & 0xFFFFFFFF
              CROSS JOIN restaurants ON restaurants.id = restaurant_id
              WHERE search_index.rowid > {last_sort_key}
                  AND search_index.rowid < ((51 - {filter.min_rating_tenths}) << 32)
+                 AND search_index.rowid NOT IN (SELECT value FROM json_each({matched_keys}))
                  AND status = 'approved'
              ORDER BY search_index.rowid
-             LIMIT {batch_size}"
+             LIMIT {row_limit}"
         );
-        let candidates = Candidate::find_by_statement(statement)
-            .all(snapshot)
-            .await?;
-        if let Some(last_candidate) = candidates.get(batch_size as usize - 1) {
-            position = Some((tier, last_candidate.sort_key));
+        let rows = snapshot.query_all_raw(statement).await?;
+        if let Some(last_row) = rows.get(row_limit as usize - 1) {
+            position = Some((tier, Document::from_row(last_row)?.sort_key));
             batch_size = (batch_size * 2).min(BATCH_MAX_SIZE);
         } else {
             position = tier.get_next().map(|next_tier| (next_tier, 0));
         }
-        for candidate in candidates {
-            matches.extend(candidate.into_match(terms, tier)?);
+        for row in &rows {
+            matches.extend(read_match(row, terms, tier)?);
         }
     }
     Ok(matches)
+}
+
+fn read_match(row: &QueryResult, terms: &[Term], tier: Tier) -> ApiResult<Option<Match>> {
+    let document = Document::from_row(row)?;
+    let Some(matched_items) = document.find_matched_items(terms, tier)? else {
+        return Ok(None);
+    };
+    Ok(Some(Match {
+        tier,
+        sort_key: document.sort_key,
+        result: SearchResult {
+            summary: SummaryColumns::from_query_result(row, "")?.into(),
+            matched_items,
+        },
+    }))
 }
 
 /// Returns conditions to append to an FTS5 query, or `None` when a value cannot be an id.

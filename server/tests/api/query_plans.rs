@@ -195,6 +195,21 @@ async fn public_review_page_reads_reviews_from_an_index_alone() {
 }
 
 #[tokio::test]
+async fn search_seeks_its_documents_in_index_order() {
+    let app = TestApp::new().await;
+    app.create_approved_restaurant(json!({ "name": "Anor" }))
+        .await;
+
+    let plan = app.explain_request(app.get_search("anor")).await;
+
+    assert!(
+        plan.contains("document USING INTEGER PRIMARY KEY"),
+        "{plan}"
+    );
+    assert!(!plan.contains("TEMP B-TREE"), "{plan}");
+}
+
+#[tokio::test]
 async fn curator_restaurant_lists_read_in_index_order() {
     let app = TestApp::new().await;
     let (restaurant, _) = create_reviewed_restaurant(&app).await;

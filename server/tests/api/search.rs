@@ -139,6 +139,47 @@ async fn pages_list_every_match_once() {
 }
 
 #[tokio::test]
+async fn page_size_does_not_change_the_results() {
+    let app = TestApp::new().await;
+    for profile in [
+        json!({ "name": "Anor" }),
+        json!({ "name": "Sohil", "categoryId": "fish" }),
+        json!({ "name": "Baliq 1" }),
+        json!({ "name": "Behi" }),
+        json!({ "name": "Baliq 2", "categoryId": "fish" }),
+    ] {
+        app.create_restaurant_with_items(profile, &["Qovurma baliq"])
+            .await;
+    }
+
+    for limit in 1..=6 {
+        let pages = read_pages(&app.diner, &format!("/restaurants?q=baliq&limit={limit}")).await;
+
+        assert_eq!(
+            collect_page_field(&pages, "name"),
+            ["Baliq 1", "Baliq 2", "Sohil", "Anor", "Behi"],
+            "limit={limit}"
+        );
+    }
+}
+
+#[tokio::test]
+async fn result_holds_the_summary_of_the_list() {
+    let app = TestApp::new().await;
+    let restaurant = app
+        .create_approved_restaurant(json!({ "name": "Anor" }))
+        .await;
+    restaurant.create_review(json!({ "stars": 5 })).await;
+    restaurant.create_review(json!({ "stars": 2 })).await;
+    let mut expected_items = read_json(app.diner.get("/restaurants")).await["items"].take();
+    expected_items[0]["matchedItems"] = json!([]);
+
+    let page = read_json(app.get_search("anor")).await;
+
+    assert_eq!(page["items"], expected_items);
+}
+
+#[tokio::test]
 async fn filters_narrow_a_search() {
     let app = TestApp::new().await;
     app.create_restaurant_with_items(json!({}), &["Manti"])
