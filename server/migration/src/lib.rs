@@ -32,6 +32,10 @@ impl MigratorTrait for Migrator {
                 name: "0006_cover_public_reviews_with_index",
                 sql: include_str!("../sql/0006_cover_public_reviews_with_index.sql"),
             }),
+            Box::new(SqlMigration {
+                name: "0007_merge_search_segments_sooner",
+                sql: include_str!("../sql/0007_merge_search_segments_sooner.sql"),
+            }),
         ]
     }
 }
