@@ -11,7 +11,7 @@ use tokio::runtime;
 #[global_allocator]
 static ALLOCATOR: MiMalloc = MiMalloc;
 
-/// How long freed pages stay resident. Shorter delays save little memory and add page faults.
+/// Delays the return of freed pages to the system. A shorter delay adds page faults.
 const PURGE_DELAY_MS: c_long = 50;
 /// The number of slow-path allocations after which a thread collects its freed pages.
 const COLLECT_INTERVAL_ALLOCATION_COUNT: c_long = 1_000;

@@ -171,10 +171,13 @@ describe('filters', () => {
   });
 
   test('a search with no match in the city can be widened to the country', async () => {
-    const { searchFor } = await openHome({ name: 'Anor' }, { name: 'Bodom', cityId: 'khiva' });
+    const { enterSearchText } = await openHome(
+      { name: 'Anor' },
+      { name: 'Bodom', cityId: 'khiva' },
+    );
     await pressButton(/Where to eat/);
     await pressRadio('Khiva');
-    await searchFor('anor');
+    await enterSearchText('anor');
 
     await pressButton('Search all Uzbekistan');
 

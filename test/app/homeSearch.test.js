@@ -21,22 +21,22 @@ describe('search', () => {
   });
 
   test('lists a dish match below a name match', async () => {
-    const { searchFor } = await openHome(
+    const { enterSearchText } = await openHome(
       { name: 'Anor', menu: buildMenu({ name: 'Qovurma lagʻmon' }) },
       { name: 'Lagman Uyi' },
       { name: 'Bodom' },
     );
 
-    await searchFor('лагман');
+    await enterSearchText('лагман');
 
     await expectCards(['Lagman Uyi', 'Anor']);
   });
 
   test('shows the matched dish with its price on the card', async () => {
     const menu = buildMenu({ name: 'Qovurma lagʻmon', priceUzs: 42_000 });
-    const { searchFor } = await openHome({ name: 'Anor', menu });
+    const { enterSearchText } = await openHome({ name: 'Anor', menu });
 
-    await searchFor('лагман');
+    await enterSearchText('лагман');
 
     expect(await screen.findByRole('button', { name: /Anor/ })).toHaveTextContent(
       /Qovurma lagʻmon42\D+000\sso'm/,
@@ -45,8 +45,11 @@ describe('search', () => {
 
   test('fetches further dish matches at the end of the list', async () => {
     const menu = buildMenu({ name: 'Norin' });
-    const { searchFor, server } = await openHome({ name: 'Anor' }, ...Array(51).fill({ menu }));
-    await searchFor('norin');
+    const { enterSearchText, server } = await openHome(
+      { name: 'Anor' },
+      ...Array(51).fill({ menu }),
+    );
+    await enterSearchText('norin');
     await screen.findAllByText('Norin');
 
     await fireEventAsync(getList(), 'endReached');
@@ -58,14 +61,14 @@ describe('search', () => {
     /** Both restaurants serve the dish, and only the menu of the favourite Bodom is stored. */
     async function searchOffline() {
       const menu = buildMenu({ name: 'Norin' });
-      const { adapters, searchFor, server } = await openHome(
+      const { adapters, enterSearchText, server } = await openHome(
         { name: 'Anor', menu },
         { name: 'Bodom', menu },
       );
       await fireEventAsync.press(screen.getAllByLabelText('Add to favourites')[1]);
       await waitFor(() => expect(adapters.keyValueStore.entries.has('cacheIndex')).toBe(true));
       server.dropRequests();
-      await searchFor('норин');
+      await enterSearchText('норин');
     }
 
     test('finds a dish in the stored menus', async () => {

@@ -24,9 +24,9 @@ export async function openHome(...overridesList) {
   await screen.findByText(restaurants[0].name);
 
   const advanceClock = (durationMs) => act(async () => app.adapters.clock.advanceBy(durationMs));
-  async function searchFor(text) {
+  async function enterSearchText(text) {
     await fillField('Restaurant or dish', text);
     await advanceClock(SEARCH_DEBOUNCE_MS);
   }
-  return { ...app, restaurants, advanceClock, searchFor };
+  return { ...app, restaurants, advanceClock, enterSearchText };
 }

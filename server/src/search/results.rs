@@ -109,7 +109,8 @@ async fn find_matches(
         // A tier's query also finds the matches of the earlier tiers, which need no second reading.
         let matched_keys: Value = matches.iter().map(|entry| entry.sort_key).collect();
         let row_limit = batch_size - matches.len() as u64;
-        // A sort_key is (50 - rating_tenths) << 32 | id; see search_documents.
+        // The rowid is the document's sort_key, (50 - rating_tenths) << 32 | id, so its upper bound
+        // applies the minimum rating.
         let statement = raw_sql!(
             Sqlite,
             "SELECT sort_key, document.name_key, document.details_key, document.item_keys, item_ids,

@@ -123,23 +123,7 @@ async fn words_of_different_dishes_do_not_match() {
 }
 
 #[tokio::test]
-async fn pages_list_every_match_once() {
-    let app = TestApp::new().await;
-    for name in ["Anor", "Manti 1", "Behi", "Manti 2", "Manti 3"] {
-        app.create_restaurant_with_items(json!({ "name": name }), &["Manti"])
-            .await;
-    }
-
-    let pages = read_pages(&app.diner, "/restaurants?q=manti&limit=2").await;
-
-    assert_eq!(
-        collect_page_field(&pages, "name"),
-        ["Manti 1", "Manti 2", "Manti 3", "Anor", "Behi"]
-    );
-}
-
-#[tokio::test]
-async fn page_size_does_not_change_the_results() {
+async fn pages_of_any_size_list_every_match_once() {
     let app = TestApp::new().await;
     for profile in [
         json!({ "name": "Anor" }),
